@@ -1,3 +1,5 @@
+import moment, { type Moment } from 'moment';
+
 import { DAY_MS, MINUTE_MS, type LocalDate } from './time';
 
 export const DAYS_PER_WEEK = 7;
@@ -84,6 +86,11 @@ export function getMsUntilNextDay(nowMs: number, timeZone: string): number {
   // Where DST starts at midnight (America/Santiago), the next day begins at the transition.
   const isMidnightSkipped = getLocalDate(correctedMs, timeZone) === today;
   return (isMidnightSkipped ? estimatedMs : correctedMs) - nowMs;
+}
+
+/** Returns `date` as a UTC moment, built from a timestamp to avoid moment's slow string parser. */
+export function createUtcMoment(date: LocalDate): Moment {
+  return moment.utc(Date.parse(date));
 }
 
 // `Date.parse` reads a date-only ISO string as UTC, in which every day lasts DAY_MS.

@@ -1,7 +1,6 @@
-import moment, { type Moment } from 'moment';
-
 import {
   addDays,
+  createUtcMoment,
   DAYS_PER_WEEK,
   getDayDifference,
   getLaterDate,
@@ -18,11 +17,6 @@ type Series = Pick<Schedule, 'repeat' | 'anchorDate'>;
 
 interface CompletedOccurrence extends Schedule {
   completedDate: LocalDate;
-}
-
-/** Passes a timestamp, because moment's string parser costs several times the arithmetic. */
-function createUtcMoment(date: LocalDate): Moment {
-  return moment.utc(Date.parse(date));
 }
 
 function roundUpToMultiple(value: number, step: number): number {
