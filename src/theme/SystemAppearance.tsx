@@ -8,6 +8,7 @@ import { useTheme } from './useTheme';
 /** Applies the theme to the status bar, Android's navigation bar and the root view's background. */
 export function SystemAppearance(): ReactElement {
   const { colorScheme, colors } = useTheme();
+  // In both native modules `style` is the color of the bar's content, not of its background.
   const contentStyle = colorScheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {

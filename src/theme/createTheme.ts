@@ -13,7 +13,7 @@ export type ColorPreferences = Pick<
 export interface Shadows {
   row: { boxShadow?: string };
   /** The selected segment of a segmented control. */
-  control: { boxShadow?: string };
+  control: { boxShadow: string };
   floating: { boxShadow: string };
 }
 
@@ -32,7 +32,11 @@ export function applyOpacity(hexColor: string, opacity: number): string {
 function createShadows(palette: Palette, colorScheme: ColorScheme): Shadows {
   if (colorScheme === 'dark') {
     // A spread draws the 1 px border without changing the layout between modes.
-    return { row: {}, control: {}, floating: { boxShadow: `0 0 0 1px ${palette.divider}` } };
+    return {
+      row: {},
+      control: { boxShadow: `0 0 0 1px ${applyOpacity(palette.outline, 0.6)}` },
+      floating: { boxShadow: `0 0 0 1px ${palette.divider}` },
+    };
   }
   return {
     row: { boxShadow: `0 2px 8px ${applyOpacity(palette.textPrimary, 0.05)}` },

@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TopBar, type TopBarProps } from './TopBar';
+import { useFloatingBottomMargin } from './useFloatingBottomMargin';
+
+/** The space kept between the caret and the keyboard: it fits an error line and a button. */
+const KEYBOARD_OFFSET_PX = 140;
+
+interface StackScreenProps extends TopBarProps {
+  children: ReactNode;
+  /** Sits at the bottom of the screen, and scrolls with content that is taller than the screen. */
+  footer?: ReactNode;
+}
+
+export function StackScreen({ children, footer, ...topBarProps }: StackScreenProps): ReactElement {
+  const paddingTop = useSafeAreaInsets().top;
+  const paddingBottom = useFloatingBottomMargin();
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop }}>
+      <TopBar {...topBarProps} />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET_PX}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View className="grow px-gutter pt-1.5" style={{ paddingBottom }}>
+          <View className="grow">{children}</View>
+          {footer ? <View className="pt-section">{footer}</View> : null}
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});
