@@ -3,6 +3,7 @@ import {
   parseCardinal,
   parseOrdinal,
   parsePeriodNoun,
+  parseWeekday,
   parseWeekdaySet,
 } from './repeatVocabulary';
 
