@@ -38,6 +38,8 @@ export const changeEventSchema = z.object({
   assignee: z.string().min(1),
   /** The completion that this event reverts (`uncompleted`) or supersedes (`completed`). */
   cancelsEventId: z.string().nullable(),
+  /** On `uncompleted`: the superseded completion that is in effect again. */
+  reinstatesEventId: z.string().nullable(),
   /** On `completed`: the task before anyone completed this occurrence. */
   previous: completionSnapshotSchema.nullable(),
   /** On `completed` with `cancelsEventId`: the task as the superseded completion left it. */
@@ -51,3 +53,6 @@ export const changeEventSchema = z.object({
 export type CompletionSnapshot = z.infer<typeof completionSnapshotSchema>;
 export type ChangeEvent = z.infer<typeof changeEventSchema>;
 export type ChangeEventKind = ChangeEvent['kind'];
+
+/** The kinds of event that Done is derived from. The device caches no others. */
+export const COMPLETION_EVENT_KINDS: ChangeEventKind[] = ['completed', 'uncompleted'];

@@ -27,9 +27,18 @@ export interface Observer<Value> {
   onError(error: unknown): void;
 }
 
+export interface MemberObserver extends Observer<Member | null> {
+  /** The connection has dropped. `onValue` is called again when it returns. */
+  onDisconnect(): void;
+}
+
 export interface ListRecords {
   tasks: Task[];
   events: ChangeEvent[];
+}
+
+export interface LoadedList extends ListRecords {
+  partner: Member | null;
 }
 
 export interface CommitResult {
@@ -44,7 +53,7 @@ export interface ListDatabase {
   /** Applies `operation` to the current task in one transaction, at most once. */
   commitOperation(scope: Scope, operation: Operation): Promise<CommitResult>;
   /** Reads every open task, plus the tasks and completion history synced after `sinceMs`. */
-  loadList(listId: string, sinceMs: number): Promise<ListRecords>;
+  loadList(scope: Scope, sinceMs: number): Promise<LoadedList>;
   /** Emits the tasks synced after `sinceMs`, even if there are none, then each batch of changes. */
   subscribeToTasks(listId: string, sinceMs: number, observer: Observer<Task[]>): Unsubscribe;
   /** Like `subscribeToTasks`, for the `completed` and `uncompleted` events. */
@@ -54,7 +63,7 @@ export interface ListDatabase {
     observer: Observer<ChangeEvent[]>,
   ): Unsubscribe;
   /** Emits the member document, or null if it does not exist. */
-  subscribeToMember(memberId: string, observer: Observer<Member | null>): Unsubscribe;
+  subscribeToMember(memberId: string, observer: MemberObserver): Unsubscribe;
   /** Emits the other member of the list, or null while there is none. */
   subscribeToPartner(scope: Scope, observer: Observer<Member | null>): Unsubscribe;
   updateProfile(memberId: string, changes: Partial<MemberProfile>): Promise<void>;

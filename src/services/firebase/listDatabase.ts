@@ -1,0 +1,145 @@
+import {
+  collection,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getDocsFromServer,
+  onSnapshot,
+  query,
+  Timestamp,
+  updateDoc,
+  where,
+  type DocumentSnapshot,
+  type Firestore,
+  type Query,
+} from 'firebase/firestore';
+import type { z } from 'zod';
+
+import { COMPLETION_EVENT_KINDS } from '../../domain/changeEvent';
+import { eventDocumentSchema, taskDocumentSchema } from '../../domain/documents';
+import { memberSchema, type Member } from '../../domain/member';
+import type { CrashReporter, Unsubscribe } from '../platform';
+import type { ListDatabase, LoadedList, MemberObserver, Observer, Scope } from '../server';
+import { commitOperation } from './commitOperation';
+import { runRequest, toServerError } from './errors';
+
+/** Without metadata changes, a listener stays silent when the server confirms its cached result. */
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+export function createListDatabase(
+  firestore: Firestore,
+  crashReporter: CrashReporter,
+): ListDatabase {
+  function parseDocuments<Value>(snapshots: DocumentSnapshot[], schema: z.ZodType<Value>): Value[] {
+    return snapshots.flatMap((snapshot) => {
+      const result = schema.safeParse(snapshot.data());
+      if (result.success) return [result.data];
+      const fields = result.error.issues.map((issue) => issue.path.join('.')).join(', ');
+      crashReporter.reportError(new Error(`Document ${snapshot.ref.path} has invalid ${fields}`));
+      return [];
+    });
+  }
+
+  function findPartner(snapshots: DocumentSnapshot[], { memberId }: Scope): Member | null {
+    return parseDocuments(snapshots, memberSchema).find(({ id }) => id !== memberId) ?? null;
+  }
+
+  function queryMembers(listId: string): Query {
+    return query(collection(firestore, 'members'), where('listId', '==', listId));
+  }
+
+  function queryOpenTasks(listId: string): Query {
+    return query(collection(firestore, 'lists', listId, 'tasks'), where('status', '==', 'open'));
+  }
+
+  function queryRecentTasks(listId: string, sinceMs: number): Query {
+    return query(
+      collection(firestore, 'lists', listId, 'tasks'),
+      where('syncedAt', '>', Timestamp.fromMillis(sinceMs)),
+    );
+  }
+
+  function queryRecentEvents(listId: string, sinceMs: number): Query {
+    return query(
+      collection(firestore, 'lists', listId, 'events'),
+      where('kind', 'in', COMPLETION_EVENT_KINDS),
+      where('syncedAt', '>', Timestamp.fromMillis(sinceMs)),
+    );
+  }
+
+  async function loadList(scope: Scope, sinceMs: number): Promise<LoadedList> {
+    const isClosed = where('status', 'in', ['done', 'deleted']);
+    const [openTasks, closedTasks, events, members] = await Promise.all([
+      getDocsFromServer(queryOpenTasks(scope.listId)),
+      getDocsFromServer(query(queryRecentTasks(scope.listId, sinceMs), isClosed)),
+      getDocsFromServer(queryRecentEvents(scope.listId, sinceMs)),
+      getDocsFromServer(queryMembers(scope.listId)),
+    ]);
+    return {
+      tasks: parseDocuments([...openTasks.docs, ...closedTasks.docs], taskDocumentSchema),
+      events: parseDocuments(events.docs, eventDocumentSchema),
+      partner: findPartner(members.docs, scope),
+    };
+  }
+
+  function subscribeToChanges<Value>(
+    changesQuery: Query,
+    schema: z.ZodType<Value>,
+    observer: Observer<Value[]>,
+  ): Unsubscribe {
+    // A snapshot from the cache is partial, so its changes wait for one that the server confirms.
+    const changedDocuments = new Map<string, DocumentSnapshot>();
+    return onSnapshot(changesQuery, LISTEN_OPTIONS, {
+      next(snapshot) {
+        for (const change of snapshot.docChanges()) {
+          if (change.type !== 'removed') changedDocuments.set(change.doc.id, change.doc);
+        }
+        if (snapshot.metadata.fromCache) return;
+        const values = parseDocuments([...changedDocuments.values()], schema);
+        changedDocuments.clear();
+        observer.onValue(values);
+      },
+      error: (error) => observer.onError(toServerError(error, 'subscribeToChanges')),
+    });
+  }
+
+  function subscribeToMember(memberId: string, observer: MemberObserver): Unsubscribe {
+    return onSnapshot(doc(firestore, 'members', memberId), LISTEN_OPTIONS, {
+      next(snapshot) {
+        if (snapshot.metadata.fromCache) return observer.onDisconnect();
+        if (!snapshot.exists()) return observer.onValue(null);
+        const [member] = parseDocuments([snapshot], memberSchema);
+        if (member) observer.onValue(member);
+      },
+      error: (error) => observer.onError(toServerError(error, 'subscribeToMember')),
+    });
+  }
+
+  function subscribeToPartner(scope: Scope, observer: Observer<Member | null>): Unsubscribe {
+    return onSnapshot(queryMembers(scope.listId), LISTEN_OPTIONS, {
+      next(snapshot) {
+        if (!snapshot.metadata.fromCache) observer.onValue(findPartner(snapshot.docs, scope));
+      },
+      error: (error) => observer.onError(toServerError(error, 'subscribeToPartner')),
+    });
+  }
+
+  return {
+    commitOperation: (scope, operation) =>
+      runRequest('commitOperation', () => commitOperation(firestore, scope, operation)),
+    loadList: (scope, sinceMs) => runRequest('loadList', () => loadList(scope, sinceMs)),
+    subscribeToTasks: (listId, sinceMs, observer) =>
+      subscribeToChanges(queryRecentTasks(listId, sinceMs), taskDocumentSchema, observer),
+    subscribeToCompletionEvents: (listId, sinceMs, observer) =>
+      subscribeToChanges(queryRecentEvents(listId, sinceMs), eventDocumentSchema, observer),
+    subscribeToMember,
+    subscribeToPartner,
+    updateProfile: (memberId, changes) =>
+      runRequest('updateProfile', () => updateDoc(doc(firestore, 'members', memberId), changes)),
+    reconnect: () =>
+      runRequest('reconnect', async () => {
+        await disableNetwork(firestore);
+        await enableNetwork(firestore);
+      }),
+  };
+}

@@ -1,0 +1,60 @@
+import { createSelector } from 'reselect';
+
+import { getActorRole, type ActorRole } from '../domain/assignee';
+import { getCompletions } from '../domain/completionHistory';
+import { HISTORY_DAY_COUNT } from '../domain/limits';
+import { addDays, getLocalDate } from '../domain/localDate';
+import type { Task } from '../domain/task';
+import type { LocalDate } from '../domain/time';
+import type { ListState } from './listState';
+import { selectMemberIds } from './taskSelectors';
+
+export interface DoneEntry {
+  completionId: string;
+  task: Task;
+  completedBy: ActorRole;
+  completedAt: number;
+  completedDate: LocalDate;
+  /** True for the latest completion of a task that is not deleted: the one that Untick reverts. */
+  isRevertible: boolean;
+}
+
+const selectCompletions = createSelector(
+  [
+    (state: ListState) => state.confirmedEvents,
+    (state: ListState) => state.pendingEvents,
+    (state: ListState) => state.tasks,
+  ],
+  (confirmedEvents, pendingEvents, tasks) => {
+    const unconfirmedEvents = pendingEvents.filter((event) => !confirmedEvents.has(event.id));
+    return getCompletions([...confirmedEvents.values(), ...unconfirmedEvents], tasks);
+  },
+);
+
+/** Selects a caching `getLocalDate`: one `Intl` call per completion would exceed a frame. */
+const selectLocalDateGetter = createSelector([(state: ListState) => state.timeZone], (timeZone) => {
+  const dates = new Map<number, LocalDate>();
+  return (timestampMs: number): LocalDate => {
+    const date = dates.get(timestampMs) ?? getLocalDate(timestampMs, timeZone);
+    dates.set(timestampMs, date);
+    return date;
+  };
+});
+
+/** Selects the completions of the last 30 days, newest first. */
+export const selectDoneEntries = createSelector(
+  [selectCompletions, selectMemberIds, selectLocalDateGetter, (state: ListState) => state.today],
+  (completions, memberIds, getCachedLocalDate, today): DoneEntry[] => {
+    const cutoffDate = addDays(today, -HISTORY_DAY_COUNT);
+    return completions
+      .map(({ event, task }) => ({
+        completionId: event.id,
+        task,
+        completedBy: getActorRole(event.actor, memberIds),
+        completedAt: event.at,
+        completedDate: getCachedLocalDate(event.at),
+        isRevertible: task.completionId === event.id && task.status !== 'deleted',
+      }))
+      .filter((entry) => entry.completedDate > cutoffDate);
+  },
+);

@@ -1,0 +1,111 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { DEFAULT_PREFERENCES, preferencesSchema, type Preferences } from '../../domain/preferences';
+import type { ListStore } from '../listState';
+import type { PreferencesStore } from '../preferencesStore';
+import { replayQueue } from '../replay';
+import { getListId } from '../session';
+import { readCache, writeCache, type StoredCache } from './cacheStorage';
+import { readQueue, writeQueue, type StoredQueue } from './queueStorage';
+import { deserializeValue, readText, serializeValue, type StorageServices } from './storedValue';
+
+export const PREFERENCES_KEY = 'eitherway/preferences';
+
+export interface Persistence {
+  /** Loads both stores from storage. From then on, every change to them is written back. */
+  hydrateStores(): Promise<void>;
+  /** Resolves when every change so far is written, or has failed and set `isStorageFull`. */
+  waitForWrites(): Promise<void>;
+}
+
+interface Snapshot {
+  cache: StoredCache;
+  queue: StoredQueue;
+  preferences: Preferences;
+}
+
+/** The cache goes first, so a commit's result is stored before its operation leaves the queue. */
+const WRITE_ORDER: (keyof Snapshot)[] = ['cache', 'queue', 'preferences'];
+
+function writePart(
+  services: StorageServices,
+  part: keyof Snapshot,
+  previous: Snapshot,
+  next: Snapshot,
+): Promise<void> {
+  switch (part) {
+    case 'cache':
+      return writeCache(services, previous.cache, next.cache);
+    case 'queue':
+      return writeQueue(services, next.queue);
+    case 'preferences':
+      return services.storage.multiSet([[PREFERENCES_KEY, serializeValue(next.preferences)]]);
+  }
+}
+
+export function createPersistence(
+  listStore: ListStore,
+  preferencesStore: PreferencesStore,
+  services: StorageServices,
+): Persistence {
+  let storedSnapshot = takeSnapshot();
+  let scheduledSnapshot = storedSnapshot;
+  let lastWrite = Promise.resolve();
+
+  function takeSnapshot(): Snapshot {
+    const state = listStore.getState();
+    const { session, queue, unreadableQueueEntries } = state;
+    const { confirmedTasks, confirmedEvents, cursors } = state;
+    return {
+      cache: { listId: getListId(session), confirmedTasks, confirmedEvents, cursors },
+      queue: { session, queue, unreadableQueueEntries },
+      preferences: preferencesStore.getState(),
+    };
+  }
+
+  /** Writes each changed part. A part that fails is written again with the next change. */
+  async function writeChanges(): Promise<void> {
+    const snapshot = scheduledSnapshot;
+    let isStorageFull = false;
+    for (const part of WRITE_ORDER) {
+      if (shallow(storedSnapshot[part], snapshot[part])) continue;
+      try {
+        await writePart(services, part, storedSnapshot, snapshot);
+        storedSnapshot = { ...storedSnapshot, [part]: snapshot[part] };
+      } catch (error) {
+        if (!listStore.getState().isStorageFull) services.crashReporter.reportError(error);
+        isStorageFull = true;
+      }
+    }
+    if (isStorageFull !== listStore.getState().isStorageFull) listStore.setState({ isStorageFull });
+  }
+
+  function scheduleWrite(): void {
+    const snapshot = takeSnapshot();
+    if (WRITE_ORDER.every((part) => shallow(scheduledSnapshot[part], snapshot[part]))) return;
+    scheduledSnapshot = snapshot;
+    lastWrite = lastWrite.then(writeChanges);
+  }
+
+  async function hydrateStores(): Promise<void> {
+    const [storedQueue, preferencesText] = await Promise.all([
+      readQueue(services),
+      readText(services, PREFERENCES_KEY),
+    ]);
+    const cache = await readCache(services, getListId(storedQueue.session));
+    const isLoadingList = storedQueue.session.member !== null && cache.cursors === null;
+    listStore.setState((state) =>
+      replayQueue({ ...state, ...storedQueue, ...cache, isLoadingList }),
+    );
+    preferencesStore.setState(
+      deserializeValue(preferencesText, preferencesSchema) ?? DEFAULT_PREFERENCES,
+    );
+
+    storedSnapshot = takeSnapshot();
+    scheduledSnapshot = storedSnapshot;
+    listStore.subscribe(scheduleWrite);
+    preferencesStore.subscribe(scheduleWrite);
+  }
+
+  return { hydrateStores, waitForWrites: () => lastWrite };
+}

@@ -1,0 +1,62 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { MemberProfile } from '../domain/member';
+import type { Unsubscribe } from '../services/platform';
+import type { SyncServices } from '../services/services';
+import { createInitialListState, type ListStore } from '../store/listState';
+import { createPersistence } from '../store/persistence/persistence';
+import { createPreferencesStore, type PreferencesStore } from '../store/preferencesStore';
+import { changeProfile } from '../store/sessionTransitions';
+import { createTaskCommands, type TaskCommands } from '../store/taskCommands';
+import { watchCalendar } from './calendarWatcher';
+import { createSyncEngine, type SyncEngine } from './syncEngine';
+
+/** One device's data and sync, without React. The screens and the widget share one instance. */
+export interface Client {
+  listStore: ListStore;
+  preferencesStore: PreferencesStore;
+  commands: TaskCommands;
+  sync: SyncEngine;
+  /** Loads the stored data and starts syncing, once. It never waits for the network. */
+  start(): Promise<void>;
+  stop(): void;
+  /** Applies `changes` at once, and uploads them when the server is reachable. */
+  updateProfile(changes: Partial<MemberProfile>): void;
+  /** Resolves when every change so far is in the device's storage. */
+  waitForWrites(): Promise<void>;
+}
+
+export function createClient(services: SyncServices): Client {
+  const listStore: ListStore = createStore(() => createInitialListState(services.clock));
+  const preferencesStore = createPreferencesStore();
+  const persistence = createPersistence(listStore, preferencesStore, services);
+  const unsentOperationIds = new Set<string>();
+  const sync = createSyncEngine({ store: listStore, services, persistence, unsentOperationIds });
+  let startup: Promise<void> | null = null;
+  let unwatchCalendar: Unsubscribe | null = null;
+
+  async function startClient(): Promise<void> {
+    try {
+      await persistence.hydrateStores();
+    } catch (error) {
+      startup = null;
+      throw error;
+    }
+    unwatchCalendar = watchCalendar(listStore, services);
+    sync.start();
+  }
+
+  return {
+    listStore,
+    preferencesStore,
+    commands: createTaskCommands(listStore, services, unsentOperationIds),
+    sync,
+    start: () => (startup ??= startClient()),
+    stop() {
+      unwatchCalendar?.();
+      sync.stop();
+    },
+    updateProfile: (changes) => listStore.setState((state) => changeProfile(state, changes)),
+    waitForWrites: () => persistence.waitForWrites(),
+  };
+}

@@ -1,0 +1,32 @@
+import { getServerErrorCode } from '../domain/serverError';
+import type { SyncServices } from '../services/services';
+import type { ListStore } from '../store/listState';
+import type { Persistence } from '../store/persistence/persistence';
+
+export interface SyncContext {
+  store: ListStore;
+  services: SyncServices;
+  persistence: Persistence;
+  /** The operations that no commit has been started for. Undo may drop only these. */
+  unsentOperationIds: Set<string>;
+}
+
+/** One background activity of the sync engine. After `stop` it no longer touches the store. */
+export interface SyncWorker {
+  /** Skips any backoff delay. */
+  retryNow(): void;
+  stop(): void;
+}
+
+export function setServerReachable({ store }: SyncContext, isServerReachable: boolean): void {
+  if (store.getState().isServerReachable !== isServerReachable)
+    store.setState({ isServerReachable });
+}
+
+/** Shows the offline indicator for an unreachable server, and reports an unexpected `error`. */
+export function recordFailure(context: SyncContext, error: unknown): void {
+  const code = getServerErrorCode(error);
+  if (code === 'unreachable') setServerReachable(context, false);
+  // After `notMember`, the member listener delivers the new list.
+  else if (code !== 'notMember') context.services.crashReporter.reportError(error);
+}
