@@ -1,8 +1,8 @@
 // The package root would bundle all nine weights.
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
 import { Outfit_500Medium } from '@expo-google-fonts/outfit/500Medium';
 import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold';
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 
 import { FONT_FAMILIES } from './typography';
 
