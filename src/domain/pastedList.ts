@@ -2,9 +2,12 @@ const LINE_BREAK_PATTERN = /[\n\v\f\r\u0085\u2028\u2029]+/;
 
 /**
  * Matches a character other than whitespace (which includes the BOM), NUL, a zero-width character
- * or a bidirectional control. Only the ends are trimmed: emoji and some scripts need joiners inside.
+ * or a bidirectional control. Only the ends are trimmed, because emoji need their inner joiners.
  */
 const VISIBLE_CHARACTER_PATTERN = /[^\s\0\u200B-\u200F\u202A-\u202E\u2060-\u2069]/;
+
+/** WhatsApp inserts word joiners between a list marker and its space. */
+const WORD_JOINER_PATTERN = /\u2060/g;
 
 /** Matches a horizontal rule, such as "---". */
 const DIVIDER_PATTERN = /^[-–—*_=]+$/;
@@ -59,6 +62,7 @@ function removeMarker(line: string, patterns: RegExp[]): string {
  */
 export function parsePastedList(text: string): string[] {
   return text
+    .replace(WORD_JOINER_PATTERN, '')
     .split(LINE_BREAK_PATTERN)
     .map((line) => MARKER_STEPS.reduce(removeMarker, trimPadding(line)).replace(/\s+/g, ' '))
     .filter((entry) => entry !== '' && !DIVIDER_PATTERN.test(entry));
