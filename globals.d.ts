@@ -1,0 +1,8 @@
+declare module '*.css';
+
+// expo-modules-core types every environment variable as `any`.
+declare namespace NodeJS {
+  interface ProcessEnv {
+    [name: string]: string | undefined;
+  }
+}
