@@ -1,0 +1,5 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+
+const { withAppStyles } = require('./scripts/withAppStyles');
+
+module.exports = withAppStyles(getSentryExpoConfig(__dirname, { includeWebReplay: false }));
