@@ -1,0 +1,9 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { createFunctions } from '../../functions/src/createFunctions';
+
+const app = initializeApp();
+
+export = createFunctions({ firestore: getFirestore(app), auth: getAuth(app), getNowMs: Date.now });
