@@ -31,20 +31,15 @@ const selectCompletions = createSelector(
   },
 );
 
-/** Selects a caching `getLocalDate`: one `Intl` call per completion would exceed a frame. */
-const selectLocalDateGetter = createSelector([(state: ListState) => state.timeZone], (timeZone) => {
-  const dates = new Map<number, LocalDate>();
-  return (timestampMs: number): LocalDate => {
-    const date = dates.get(timestampMs) ?? getLocalDate(timestampMs, timeZone);
-    dates.set(timestampMs, date);
-    return date;
-  };
-});
-
 /** Selects the completions of the last 30 days, newest first. */
 export const selectDoneEntries = createSelector(
-  [selectCompletions, selectMemberIds, selectLocalDateGetter, (state: ListState) => state.today],
-  (completions, memberIds, getCachedLocalDate, today): DoneEntry[] => {
+  [
+    selectCompletions,
+    selectMemberIds,
+    (state: ListState) => state.timeZone,
+    (state: ListState) => state.today,
+  ],
+  (completions, memberIds, timeZone, today): DoneEntry[] => {
     const cutoffDate = addDays(today, -HISTORY_DAY_COUNT);
     return completions
       .map(({ event, task }) => ({
@@ -52,7 +47,7 @@ export const selectDoneEntries = createSelector(
         task,
         completedBy: getActorRole(event.actor, memberIds),
         completedAt: event.at,
-        completedDate: getCachedLocalDate(event.at),
+        completedDate: getLocalDate(event.at, timeZone),
         isRevertible: task.completionId === event.id && task.status !== 'deleted',
       }))
       .filter((entry) => entry.completedDate > cutoffDate);

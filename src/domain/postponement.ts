@@ -1,0 +1,24 @@
+import { addDays, DAYS_PER_WEEK } from './localDate';
+import { getEffectiveDueDate, type Task } from './task';
+import type { LocalDate } from './time';
+
+const POSTPONE_DAY_COUNTS = [
+  { name: 'tomorrow', dayCount: 1 },
+  { name: 'inThreeDays', dayCount: 3 },
+  { name: 'nextWeek', dayCount: DAYS_PER_WEEK },
+] as const;
+
+export interface PostponeOption {
+  name: (typeof POSTPONE_DAY_COUNTS)[number]['name'];
+  date: LocalDate;
+}
+
+/** Returns the postponements, counted from `today`, that would make a recurring `task` later. */
+export function getPostponeOptions(task: Task, today: LocalDate): PostponeOption[] {
+  const dueDate = getEffectiveDueDate(task);
+  if (dueDate === null) return [];
+  return POSTPONE_DAY_COUNTS.map(({ name, dayCount }) => ({
+    name,
+    date: addDays(today, dayCount),
+  })).filter((option) => option.date > dueDate);
+}

@@ -1,0 +1,99 @@
+import { useMemo } from 'react';
+
+import type { AssigneeRole } from '../domain/assignee';
+import type { Task } from '../domain/task';
+import type { LocalDate } from '../domain/time';
+import type { AppliedOperation } from '../store/taskCommands';
+import {
+  describeAssignee,
+  describeDeletions,
+  describeResult,
+  describeUndo,
+  quoteTitle,
+} from './operationMessages';
+import { useClient, useFeedbackStore, useServices, type AppDependencies } from './useApp';
+
+/** The task commands with their haptics, snackbars and announcements. `task` is the one on screen. */
+export interface TaskActions {
+  completeTask(task: Task): void;
+  uncompleteTask(task: Task, completionId: string): void;
+  assignTask(task: Task, assignee: AssigneeRole): void;
+  deleteTask(task: Task): void;
+  skipTask(task: Task): void;
+  postponeTask(task: Task, postponedUntil: LocalDate): void;
+}
+
+function createTaskActions({ services, client, feedbackStore }: AppDependencies): TaskActions {
+  const { commands, listStore } = client;
+  const feedback = feedbackStore.getState().actions;
+
+  function offerUndo(
+    kind: 'undo' | 'undoDelete',
+    text: string,
+    operations: AppliedOperation[],
+  ): void {
+    function undoOperations(): void {
+      for (const applied of operations) commands.undoOperation(applied);
+      feedback.announceText(describeUndo(operations));
+    }
+    feedback.showSnackbar({
+      kind,
+      text,
+      operations,
+      action: { label: 'Undo', onPress: undoOperations },
+    });
+  }
+
+  function reportResult(verb: string, applied: AppliedOperation | null): void {
+    if (applied === null) return;
+    const { today } = listStore.getState();
+    offerUndo('undo', describeResult(verb, applied, today), [applied]);
+    const result = describeResult(`You ${verb.toLowerCase()}`, applied, today);
+    feedback.announceText(`${result}. Undo is available`);
+  }
+
+  return {
+    completeTask(task) {
+      const applied = commands.completeTask(task.id, task.nextDueAt);
+      if (applied) services.haptics.playSuccess();
+      reportResult('Completed', applied);
+    },
+    uncompleteTask(task, completionId) {
+      if (commands.uncompleteTask(task.id, completionId) === null) return;
+      feedback.showMessage(`Unticked ${quoteTitle(task.title)}`);
+    },
+    assignTask(task, assignee) {
+      if (commands.editTask(task.id, { assignee }) === null) return;
+      const partnerName = listStore.getState().session.partner?.displayName ?? null;
+      feedback.announceText(
+        `${quoteTitle(task.title)} is assigned to ${describeAssignee(assignee, partnerName)}`,
+      );
+    },
+    deleteTask(task) {
+      const applied = commands.deleteTask(task.id);
+      if (applied === null) return;
+      const offer = feedbackStore.getState().snackbars.find((entry) => entry.kind === 'undoDelete');
+      const operations = [...(offer?.operations ?? []), applied];
+      offerUndo('undoDelete', describeDeletions(operations), operations);
+      feedback.announceText(`You deleted ${quoteTitle(task.title)}. Undo is available`);
+    },
+    skipTask({ id, nextDueAt }) {
+      if (nextDueAt) reportResult('Skipped', commands.skipTask(id, nextDueAt));
+    },
+    postponeTask({ id, nextDueAt }, postponedUntil) {
+      if (nextDueAt)
+        reportResult('Postponed', commands.postponeTask(id, nextDueAt, postponedUntil));
+    },
+  };
+}
+
+/** The result keeps its identity across renders, so memoized rows can take it as a prop. */
+export function useTaskActions(): TaskActions {
+  const services = useServices();
+  const client = useClient();
+  const feedbackStore = useFeedbackStore();
+  return useMemo(
+    () => createTaskActions({ services, client, feedbackStore }),
+    [services, client, feedbackStore],
+  );
+}

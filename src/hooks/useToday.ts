@@ -1,0 +1,6 @@
+import type { LocalDate } from '../domain/time';
+import { useListState } from './useApp';
+
+export function useToday(): LocalDate {
+  return useListState((state) => state.today);
+}

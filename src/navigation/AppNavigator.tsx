@@ -1,0 +1,56 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { useServices } from '../hooks/useApp';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { InviteScreen } from '../screens/invite/InviteScreen';
+import { TaskEditorScreen } from '../screens/taskEditor/TaskEditorScreen';
+import { useTheme } from '../theme/useTheme';
+import { createLinkingOptions } from './linking';
+import { NotificationEffects } from './NotificationEffects';
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** Gives the navigators the app's background, so that no other color shows during a transition. */
+function useNavigationTheme(): Theme {
+  const { colors, colorScheme } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colorScheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background, card: colors.background },
+    }),
+    [colors, colorScheme],
+  );
+}
+
+export function AppNavigator({ onReady }: { onReady: () => void }): ReactElement {
+  const { linkOrigin } = useServices().config;
+  const linking = useMemo(() => createLinkingOptions(linkOrigin), [linkOrigin]);
+  const theme = useNavigationTheme();
+  const [isReady, setIsReady] = useState(false);
+
+  function markReady(): void {
+    setIsReady(true);
+    onReady();
+  }
+
+  return (
+    <NavigationContainer linking={linking} theme={theme} onReady={markReady}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen
+          name="TaskEditor"
+          component={TaskEditorScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
+        <Stack.Screen name="Invite" component={InviteScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+      </Stack.Navigator>
+      {isReady && <NotificationEffects />}
+    </NavigationContainer>
+  );
+}
