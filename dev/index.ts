@@ -1,0 +1,30 @@
+import Constants from 'expo-constants';
+import { browserLocalPersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+
+import { registerApp } from '../App';
+import appJson from '../app.json';
+import { createDeviceServices } from '../src/services/device/createDeviceServices';
+import { createFirebaseServices } from '../src/services/firebase/firebaseServices';
+import { createPhonePersistence } from '../src/services/firebase/phonePersistence';
+import { connectEmulators } from './connectEmulators';
+import { getLinkOrigin, LOOPBACK_HOST } from './endpoints';
+import { loggingCrashReporter } from './loggingCrashReporter';
+import { browserServices } from './preview/browserServices';
+
+const isBrowser = Platform.OS === 'web';
+// The emulators run on Metro's machine. Only a phone has a hostUri; the preview is on that machine.
+const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
+
+const connection = connectEmulators({
+  host,
+  persistence: isBrowser ? browserLocalPersistence : createPhonePersistence(),
+});
+
+registerApp({
+  ...createDeviceServices(),
+  ...(isBrowser ? browserServices : {}),
+  ...createFirebaseServices(connection, loggingCrashReporter),
+  crashReporter: loggingCrashReporter,
+  config: { version: appJson.expo.version, linkOrigin: getLinkOrigin(host) },
+});

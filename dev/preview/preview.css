@@ -1,0 +1,10 @@
+/* Removes browser decoration that a phone does not draw. Metro omits this file on phones. */
+
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}
