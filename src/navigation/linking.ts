@@ -1,12 +1,15 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { getLinkingURL } from 'expo-linking';
 
+import { APP_URL_PREFIX } from '../domain/links';
 import type { StackRoutes } from './routes';
 
 /** Maps the app's own scheme, and the https links at `linkOrigin`, to screens. */
 export function createLinkingOptions(linkOrigin: string): LinkingOptions<StackRoutes> {
   return {
-    prefixes: [createURL(''), linkOrigin],
+    prefixes: [APP_URL_PREFIX, linkOrigin],
+    // The default gives up on the launch URL after 150 ms. This call is synchronous.
+    getInitialURL: getLinkingURL,
     config: {
       // A link that launches the app still has the tabs to go back to.
       initialRouteName: 'Tabs',

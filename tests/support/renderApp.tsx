@@ -1,0 +1,91 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '../../App';
+import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
+import { createFeedbackStore } from '../../src/store/feedbackStore';
+import { updateSession } from '../../src/store/sessionTransitions';
+import { createClient, type Client } from '../../src/sync/client';
+import { createFakeDevice, type FakeDevice } from './fakeDevice';
+import { createFakeServer, type FakeServer } from './fakeServer';
+import { createFakeServices } from './fakeServices';
+
+/** Wednesday 13 January 2027, 9:41 UTC. Importing this module installs fake timers set to it. */
+export const NOW_MS = Date.UTC(2027, 0, 13, 9, 41);
+export const LIST_ID = 'list';
+export const MEMBER_ID = 'maya';
+export const PARTNER_ID = 'sam';
+
+beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
+afterEach(() => jest.clearAllTimers());
+
+interface TestEnvironment {
+  server: FakeServer;
+  device: FakeDevice;
+  services: ReturnType<typeof createFakeServices>;
+}
+
+interface RenderOptions {
+  displayName?: string;
+  /** Null for a solo list. */
+  partnerName?: string | null;
+  isScreenReaderEnabled?: boolean;
+  /** Fills the list on the server before the launch. */
+  buildList?: (builder: ListBuilder) => void;
+  /** Adjusts the server, the device or the services before the launch. */
+  prepareLaunch?: (environment: TestEnvironment) => void;
+}
+
+/** Advances the fake timers, and lets promises and renders finish. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressByRole(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+export function getTask(client: Client, title: string) {
+  const task = [...client.listStore.getState().tasks.values()].find((task) => task.title === title);
+  if (!task) throw new Error(`No task has the title "${title}"`);
+  return task;
+}
+
+/** Launches the whole app as Maya, on a fake server that Sam's `partnerClient` also syncs with. */
+export async function renderApp(options: RenderOptions = {}) {
+  const { displayName = 'Maya', partnerName = 'Sam', isScreenReaderEnabled } = options;
+  const partnerId = partnerName === null ? null : PARTNER_ID;
+  const server = createFakeServer();
+  server.writeMember(MEMBER_ID, { listId: LIST_ID, displayName });
+  if (partnerName !== null)
+    server.writeMember(PARTNER_ID, { listId: LIST_ID, displayName: partnerName });
+  const builder = createListBuilder({
+    listId: LIST_ID,
+    memberId: MEMBER_ID,
+    partnerId,
+    nowMs: Date.now(),
+    timeZone: 'UTC',
+  });
+  options.buildList?.(builder);
+  server.writeRecords(builder.getRecords());
+
+  const device = createFakeDevice(server, MEMBER_ID);
+  const services = createFakeServices(device, { isScreenReaderEnabled });
+  options.prepareLaunch?.({ server, device, services });
+  const client = createClient(services);
+  const partnerClient = createClient(createFakeDevice(server, PARTNER_ID).services);
+  const feedbackStore = createFeedbackStore();
+  await partnerClient.start();
+
+  render(<App dependencies={{ services, client, feedbackStore }} />);
+  await advanceTime();
+  // The first load counts as the partner joining.
+  act(() => client.listStore.setState((state) => updateSession(state, { partnerChange: null })));
+  await advanceTime();
+
+  function getAnnouncement() {
+    return feedbackStore.getState().announcement?.text;
+  }
+
+  return { server, device, services, client, partnerClient, getAnnouncement };
+}
