@@ -17,7 +17,7 @@ const VARIANTS = {
 } satisfies Record<string, { backgroundClass: string; color: ColorName }>;
 
 const SIZE_CLASSES = {
-  regular: 'min-h-button rounded-button px-4',
+  regular: 'min-h-button rounded-button px-3.5',
   compact: 'min-h-chip rounded-iconButton px-5',
 };
 

@@ -44,7 +44,12 @@ export function CodeField({
             hasError={hasError}
             className="min-h-[58px] flex-1 items-center justify-center"
           >
-            <Text variant="code" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
+            <Text
+              variant="code"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+            >
               {value[index]}
             </Text>
           </InputFrame>

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FIXED_LAYOUT_FONT_SCALE } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Below this window width, three labels need the smaller text size. */
+const NARROW_WINDOW_WIDTH_PX = 360;
 
 export interface SegmentOption<Value extends string> {
   value: Value;
@@ -26,6 +29,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const { shadows } = useTheme();
+  const isWindowNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH_PX;
   return (
     <View
       role="radiogroup"
@@ -49,7 +53,7 @@ export function SegmentedControl<Value extends string>({
             >
               {option.leading}
               <Text
-                variant="secondary"
+                variant={isWindowNarrow ? 'caption' : 'secondary'}
                 weight={isSelected ? 'bold' : 'medium'}
                 color={isSelected ? 'textPrimary' : 'textSecondary'}
                 numberOfLines={option.leading ? 1 : 2}

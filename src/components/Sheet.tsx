@@ -61,7 +61,7 @@ export function Sheet({
                   role="button"
                   aria-label="Close sheet"
                   onPress={onClose}
-                  style={StyleSheet.absoluteFill}
+                  style={[StyleSheet.absoluteFill, styles.scrimButton]}
                 />
                 <SheetPanel isVisible={isVisible} onClose={onClose}>
                   <RetainedContent isVisible={isVisible}>{children}</RetainedContent>
@@ -77,5 +77,6 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  scrimButton: { outlineStyle: 'solid', outlineWidth: 0 },
   closing: { pointerEvents: 'none' },
 });

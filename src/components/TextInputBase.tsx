@@ -33,7 +33,7 @@ export function TextInputBase({
       cursorColor={colors.accent}
       selectionColor={selectionColor}
       selectionHandleColor={colors.accent}
-      className={`p-0 ${className}`}
+      className={`min-w-0 p-0 ${className}`}
       style={[styles.input, { fontFamily, fontSize, color: colors.textPrimary }, style]}
       {...inputProps}
     />

@@ -1,4 +1,4 @@
-// The package root would bundle all nine weights.
+// Each font is imported by its own path, because a package root bundles all of its fonts.
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
 import { Outfit_500Medium } from '@expo-google-fonts/outfit/500Medium';
