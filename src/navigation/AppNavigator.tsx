@@ -44,6 +44,7 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactElement
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen
           name="TaskEditor"
+          getId={({ params }) => params.taskId}
           component={TaskEditorScreen}
           options={{ animation: 'slide_from_bottom' }}
         />
