@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** The kinds of event that notify the partner. Each has a switch in `Member['notify']`. */
 export const notificationKindSchema = z.enum(['added', 'assigned', 'completed']);
 
-const taskPayloadSchema = z.object({
+export const taskPayloadSchema = z.object({
   kind: notificationKindSchema,
   taskId: z.string().min(1),
   /** A device with an older version of the task has not synced the change. FCM sends a string. */

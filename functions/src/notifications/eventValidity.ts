@@ -1,0 +1,43 @@
+import { Filter, type Firestore } from 'firebase-admin/firestore';
+
+import type { ChangeEvent } from '../../../src/domain/changeEvent';
+import { getCompletions } from '../../../src/domain/completionHistory';
+import { eventDocumentSchema } from '../../../src/domain/documents';
+import type { Member } from '../../../src/domain/member';
+import type { Task } from '../../../src/domain/task';
+
+/** Resolves to whether Done lists `event`: it is neither superseded nor undone. */
+async function isCompletionInEffect(
+  firestore: Firestore,
+  event: ChangeEvent,
+  task: Task,
+): Promise<boolean> {
+  const isReferringToEvent = Filter.or(
+    Filter.where('cancelsEventId', '==', event.id),
+    Filter.where('reinstatesEventId', '==', event.id),
+  );
+  const { docs } = await firestore
+    .collection(`lists/${event.listId}/events`)
+    .where(isReferringToEvent)
+    .get();
+  const laterEvents = docs.map((snapshot) => eventDocumentSchema.parse(snapshot.data()));
+  const completions = getCompletions([event, ...laterEvents], new Map([[task.id, task]]));
+  return completions.some((completion) => completion.event.id === event.id);
+}
+
+/**
+ * Resolves to whether a notification of `event` still describes the current `task`. Triggers run in
+ * any order, so an outdated one could replace the notification of a later event on the phone.
+ */
+export async function isEventCurrent(
+  firestore: Firestore,
+  event: ChangeEvent,
+  task: Task,
+  recipient: Member,
+): Promise<boolean> {
+  if (event.kind === 'completed') return isCompletionInEffect(firestore, event, task);
+  if (task.status === 'deleted') return false;
+  if (event.kind === 'assigned' && task.assignee !== event.assignee) return false;
+  const isCompletedSince = task.lastDoneBy === event.actor && (task.lastDoneAt ?? 0) >= event.at;
+  return !(isCompletedSince && recipient.notify.completed);
+}
