@@ -1,4 +1,5 @@
 import { getAssigneeRole, type MemberIds } from './assignee';
+import { formatTime } from './dateLabel';
 import { addDays, getLaterDate, getLocalDate, getLocalTime } from './localDate';
 import { getEffectiveDueDate, type Task } from './task';
 import { HOUR_MS, MINUTE_MS, type LocalDate } from './time';
@@ -48,4 +49,10 @@ export function getReminderTimesMs({ firstDate, hour, timeZone }: ReminderSchedu
   return Array.from({ length: REMINDER_DAY_COUNT }, (_value, dayIndex) =>
     getTimestampMs(addDays(firstDate, dayIndex), hour, timeZone),
   );
+}
+
+/** Returns "18:00" or "6 pm". */
+export function formatHour(hour: number, is24HourFormat: boolean): string {
+  const time = formatTime({ hour, minute: 0 }, is24HourFormat);
+  return is24HourFormat ? time : time.replace(':00', '');
 }

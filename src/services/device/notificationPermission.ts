@@ -4,7 +4,7 @@ import { getPermissionsAsync, PermissionStatus, requestPermissionsAsync } from '
 import type { PermissionState } from '../notifications';
 import { createChannels } from './notificationChannels';
 
-const HAS_REQUESTED_KEY = 'hasRequestedNotificationPermission';
+const HAS_REQUESTED_KEY = 'eitherway/hasRequestedNotificationPermission';
 
 export async function getPermission(): Promise<PermissionState> {
   const { status, canAskAgain } = await getPermissionsAsync();

@@ -28,7 +28,7 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldSetBadge: false,
 };
 
-export function createSubscription(token: unknown): PushSubscription {
+function createSubscription(token: unknown): PushSubscription {
   return { id: z.string().parse(token), platform: Platform.OS === 'ios' ? 'ios' : 'android' };
 }
 

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatHour } from '../../domain/reminder';
+import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/typography';
+
+const HOURS_PER_DAY = 24;
+const FIRST_HOUR = 6;
+
+/** Starts in the morning, so that the hours of the night come last. */
+const HOURS = Array.from(
+  { length: HOURS_PER_DAY },
+  (_value, index) => (FIRST_HOUR + index) % HOURS_PER_DAY,
+);
+
+interface ReminderHourSheetProps {
+  isVisible: boolean;
+  selectedHour: number;
+  is24HourFormat: boolean;
+  onSelect: (hour: number) => void;
+  onClose: () => void;
+}
+
+interface HourOptionProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function HourOption({ label, isSelected, onPress }: HourOptionProps): ReactElement {
+  const isTextLarge = useWindowDimensions().fontScale >= FIXED_LAYOUT_FONT_SCALE;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      accessibilityLabel={label}
+      onPress={onPress}
+      className={`p-1 ${isTextLarge ? 'w-1/2' : 'w-1/4'}`}
+    >
+      <View
+        className={`min-h-chip items-center justify-center rounded-iconButton ${isSelected ? 'bg-accent' : 'bg-surfaceVariant'}`}
+      >
+        <Text
+          variant="secondary"
+          weight={isSelected ? 'bold' : 'medium'}
+          color={isSelected ? 'onAccent' : 'textPrimary'}
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function ReminderHourSheet({
+  isVisible,
+  selectedHour,
+  is24HourFormat,
+  onSelect,
+  onClose,
+}: ReminderHourSheetProps): ReactElement {
+  return (
+    <Sheet isVisible={isVisible} onClose={onClose} accessibilityLabel="Reminder time">
+      <Text variant="heading">Reminder time</Text>
+      <Text variant="secondary" color="textSecondary" className="mt-1">
+        Once a day, and only when a recurring task of yours or for either of you is due.
+      </Text>
+      <View role="radiogroup" aria-label="Hour" className="-mx-1 -mb-1 mt-3 flex-row flex-wrap">
+        {HOURS.map((hour) => (
+          <HourOption
+            key={hour}
+            label={formatHour(hour, is24HourFormat)}
+            isSelected={hour === selectedHour}
+            onPress={() => onSelect(hour)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
