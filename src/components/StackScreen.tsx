@@ -1,6 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TopBar, type TopBarProps } from './TopBar';
@@ -13,15 +16,26 @@ interface StackScreenProps extends TopBarProps {
   children: ReactNode;
   /** Sits at the bottom of the screen, and scrolls with content that is taller than the screen. */
   footer?: ReactNode;
+  /** Stays below the top bar while the content scrolls. */
+  banner?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
-export function StackScreen({ children, footer, ...topBarProps }: StackScreenProps): ReactElement {
+export function StackScreen({
+  children,
+  footer,
+  banner,
+  scrollRef,
+  ...topBarProps
+}: StackScreenProps): ReactElement {
   const paddingTop = useSafeAreaInsets().top;
   const paddingBottom = useFloatingBottomMargin();
   return (
     <View className="flex-1 bg-background" style={{ paddingTop }}>
       <TopBar {...topBarProps} />
+      {banner}
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={KEYBOARD_OFFSET_PX}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
