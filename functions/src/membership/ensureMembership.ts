@@ -1,0 +1,48 @@
+import { FirebaseAuthError, type Auth, type UserRecord } from 'firebase-admin/auth';
+
+import { DEFAULT_PROFILE, type Member } from '../../../src/domain/member';
+import { ServerError } from '../../../src/domain/serverError';
+import type { CallableDependencies } from '../callable';
+import { getMemberReference } from '../references';
+import { createSoloList, findMember } from './memberDocuments';
+import { runInTransaction } from './transactionContext';
+
+/** An ID token stays valid for up to an hour after its user is deleted, so this asks Auth. */
+export async function readAuthUser(auth: Auth, userId: string): Promise<UserRecord> {
+  try {
+    return await auth.getUser(userId);
+  } catch (error) {
+    const isDeleted = error instanceof FirebaseAuthError && error.code === 'auth/user-not-found';
+    if (!isDeleted) throw error;
+    throw new ServerError({ code: 'unauthenticated' }, `Auth user ${userId} not found`);
+  }
+}
+
+/** The partner can read `accountId`, so it is the uid and not an address or a provider's id. */
+function getAccountId(user: UserRecord): string | null {
+  const isSaved = user.emailVerified || user.providerData.length > 0;
+  return isSaved ? user.uid : null;
+}
+
+/** Returns the member of `userId`, created with a solo list if needed, with a current `accountId`. */
+export async function ensureMembership(
+  dependencies: Pick<CallableDependencies, 'auth' | 'firestore' | 'getNowMs'>,
+  userId: string,
+): Promise<Member> {
+  const accountId = getAccountId(await readAuthUser(dependencies.auth, userId));
+  const reference = getMemberReference(dependencies.firestore, userId);
+
+  return runInTransaction(dependencies, async (context) => {
+    const member = await findMember(context, userId);
+    if (member === null) {
+      const listId = createSoloList(context, userId);
+      const joinedAt = context.nowMs;
+      const newMember: Member = { ...DEFAULT_PROFILE, id: userId, accountId, listId, joinedAt };
+      context.transaction.create(reference, newMember);
+      return newMember;
+    }
+    if (accountId === null || accountId === member.accountId) return member;
+    context.transaction.update(reference, { accountId });
+    return { ...member, accountId };
+  });
+}
