@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -6,4 +8,10 @@ import { createFunctions } from '../../functions/src/createFunctions';
 
 const app = initializeApp();
 
-export = createFunctions({ firestore: getFirestore(app), auth: getAuth(app), getNowMs: Date.now });
+export = createFunctions({
+  firestore: getFirestore(app),
+  auth: getAuth(app),
+  getNowMs: Date.now,
+  // Every local client has the loopback address, so a limit on it would lock them all out.
+  getClientAddress: () => randomUUID(),
+});

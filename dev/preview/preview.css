@@ -8,3 +8,8 @@ textarea:focus {
 * {
   scrollbar-width: none;
 }
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -2,8 +2,14 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { getCloudRunClientAddress } from './clientAddress';
 import { createFunctions } from './createFunctions';
 
 const app = initializeApp();
 
-export = createFunctions({ firestore: getFirestore(app), auth: getAuth(app), getNowMs: Date.now });
+export = createFunctions({
+  firestore: getFirestore(app),
+  auth: getAuth(app),
+  getNowMs: Date.now,
+  getClientAddress: getCloudRunClientAddress,
+});
