@@ -6,4 +6,17 @@ export const accountSchema = z.object({
   email: z.string().nullable(),
 });
 
+/** `save` attaches an identity to the current member. `signIn` looks up the identity's member. */
+export const accountIntentSchema = z.enum(['save', 'signIn']);
+
 export type Account = z.infer<typeof accountSchema>;
+export type AccountIntent = z.infer<typeof accountIntentSchema>;
+export type SignInMethod = Account['method'];
+export type ProviderName = Exclude<SignInMethod, 'email'>;
+
+/** Each method's name as it reads within a sentence. */
+export const SIGN_IN_METHOD_LABELS: Record<SignInMethod, string> = {
+  apple: 'Apple',
+  google: 'Google',
+  email: 'email',
+};

@@ -1,0 +1,19 @@
+import type { DeleteAccountRequest } from '../../../src/domain/accountRequests';
+import type { CallableDependencies } from '../callable';
+import { deleteMember } from '../membership/memberRemoval';
+import { findUser, isSavedAccount } from './accountAddresses';
+import { getEmailCodeReference } from './emailCodes';
+
+/** Deletes the member's data and then the Auth user, who can therefore repeat a failed request. */
+export async function deleteAccount(
+  dependencies: Pick<CallableDependencies, 'auth' | 'firestore' | 'getNowMs'>,
+  userId: string,
+  { shouldKeepSavedAccount }: DeleteAccountRequest,
+): Promise<void> {
+  const { auth, firestore } = dependencies;
+  const user = await findUser(auth, { uid: userId });
+  if (shouldKeepSavedAccount && user !== null && isSavedAccount(user)) return;
+  await deleteMember(dependencies, userId);
+  await getEmailCodeReference(firestore, userId).delete();
+  if (user !== null) await auth.deleteUser(userId);
+}
