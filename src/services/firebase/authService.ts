@@ -10,10 +10,10 @@ function getAccount(user: User): Account | null {
     if (providerId === 'google.com') return { method: 'google', email };
   }
   // A custom-token sign-in has no provider entry.
-  return user.email === null ? null : { method: 'email', email: user.email };
+  return user.emailVerified ? { method: 'email', email: user.email } : null;
 }
 
-export function toAuthUser(user: User): AuthUser {
+function toAuthUser(user: User): AuthUser {
   return { id: user.uid, account: getAccount(user) };
 }
 
