@@ -1,0 +1,33 @@
+import type { ButtonProps } from '../../components/Button';
+import type { AccountContext } from '../../sync/accountSession';
+import { createActionButton } from './createActionButton';
+import { useAccountAction } from './useAccountAction';
+
+interface ConfirmationOptions extends Pick<ButtonProps, 'label' | 'variant'> {
+  runFlow: (context: AccountContext) => Promise<void>;
+  onClose: () => void;
+}
+
+interface Confirmation {
+  actions: ButtonProps[];
+  error: string | undefined;
+  onClose: () => void;
+}
+
+/** Returns the props of a ConfirmSheet whose one button runs `runFlow`. */
+export function useConfirmation({
+  runFlow,
+  onClose,
+  ...button
+}: ConfirmationOptions): Confirmation {
+  const action = useAccountAction<'confirm'>();
+  const confirmButton = { ...button, onPress: () => action.runAction('confirm', runFlow) };
+  return {
+    actions: [createActionButton(action, 'confirm', confirmButton)],
+    error: action.failure?.message,
+    onClose() {
+      action.clearFailure();
+      onClose();
+    },
+  };
+}
