@@ -17,6 +17,7 @@ import { Announcer } from './src/screens/shared/Announcer';
 import type { Services } from './src/services/services';
 import { createFeedbackStore } from './src/store/feedbackStore';
 import { createClient } from './src/sync/client';
+import { createNotificationController } from './src/sync/notificationController';
 import { SystemAppearance } from './src/theme/SystemAppearance';
 import { ThemeProvider } from './src/theme/ThemeProvider';
 
@@ -57,12 +58,15 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactE
   );
 }
 
+export function createAppDependencies(services: Services): AppDependencies {
+  const client = createClient(services);
+  const notifications = createNotificationController(client, services);
+  return { services, client, notifications, feedbackStore: createFeedbackStore() };
+}
+
 export function registerApp(services: Services): void {
-  const dependencies = {
-    services,
-    client: createClient(services),
-    feedbackStore: createFeedbackStore(),
-  };
+  const dependencies = createAppDependencies(services);
+  void dependencies.notifications.start();
   void SplashScreen.preventAutoHideAsync();
   registerRootComponent(() => <App dependencies={dependencies} />);
 }

@@ -11,6 +11,7 @@ import { connectEmulators } from './connectEmulators';
 import { getLinkOrigin, LOOPBACK_HOST } from './endpoints';
 import { loggingCrashReporter } from './loggingCrashReporter';
 import { browserServices } from './preview/browserServices';
+import { createDevNotificationServices } from './push/devNotificationServices';
 
 const isBrowser = Platform.OS === 'web';
 // The emulators run on Metro's machine. Only a phone has a hostUri; the preview is on that machine.
@@ -24,6 +25,7 @@ const connection = connectEmulators({
 registerApp({
   ...createDeviceServices(),
   ...(isBrowser ? browserServices : {}),
+  ...createDevNotificationServices(host),
   ...createFirebaseServices(connection, loggingCrashReporter),
   crashReporter: loggingCrashReporter,
   config: { version: appJson.expo.version, linkOrigin: getLinkOrigin(host) },

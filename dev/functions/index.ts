@@ -5,6 +5,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createFunctions } from '../../functions/src/createFunctions';
+import { createFakeNotifier } from '../push/fakeNotifier';
 
 const app = initializeApp();
 
@@ -14,4 +15,6 @@ export = createFunctions({
   getNowMs: Date.now,
   // Every local client has the loopback address, so a limit on it would lock them all out.
   getClientAddress: () => randomUUID(),
+  notifier: createFakeNotifier(getFirestore(app)),
+  notifierSecrets: [],
 });

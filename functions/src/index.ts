@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { getCloudRunClientAddress } from './clientAddress';
 import { createFunctions } from './createFunctions';
+import { createProductionNotifier } from './notifications/productionNotifier';
 
 const app = initializeApp();
 
@@ -12,4 +13,5 @@ export = createFunctions({
   auth: getAuth(app),
   getNowMs: Date.now,
   getClientAddress: getCloudRunClientAddress,
+  ...createProductionNotifier(app),
 });

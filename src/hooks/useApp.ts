@@ -6,11 +6,13 @@ import type { Services } from '../services/services';
 import type { FeedbackActions, FeedbackState, FeedbackStore } from '../store/feedbackStore';
 import type { ListState } from '../store/listState';
 import type { Client } from '../sync/client';
+import type { NotificationController } from '../sync/notificationController';
 
 export interface AppDependencies {
   services: Services;
   client: Client;
   feedbackStore: FeedbackStore;
+  notifications: NotificationController;
 }
 
 export const AppContext = createContext<AppDependencies | null>(null);
@@ -27,6 +29,10 @@ export function useServices(): Services {
 
 export function useClient(): Client {
   return useDependencies().client;
+}
+
+export function useNotifications(): NotificationController {
+  return useDependencies().notifications;
 }
 
 export function useFeedbackStore(): FeedbackStore {

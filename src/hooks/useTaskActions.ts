@@ -23,7 +23,11 @@ export interface TaskActions {
   postponeTask(task: Task, postponedUntil: LocalDate): void;
 }
 
-function createTaskActions({ services, client, feedbackStore }: AppDependencies): TaskActions {
+function createTaskActions({
+  services,
+  client,
+  feedbackStore,
+}: Omit<AppDependencies, 'notifications'>): TaskActions {
   const { commands, listStore } = client;
   const feedback = feedbackStore.getState().actions;
 

@@ -1,3 +1,4 @@
+import type { NotificationServices } from './notifications';
 import type {
   AppConfig,
   Clock,
@@ -23,7 +24,7 @@ export interface SyncServices {
 }
 
 /** Everything outside the app's own code. Each entry point builds one and hands it in. */
-export interface Services extends SyncServices {
+export interface Services extends SyncServices, NotificationServices {
   config: AppConfig;
   haptics: Haptics;
   sharing: Sharing;

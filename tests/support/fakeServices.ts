@@ -1,10 +1,12 @@
 import type { Services } from '../../src/services/services';
 import type { FakeDevice } from './fakeDevice';
+import { createFakeNotificationServices } from './fakeNotificationServices';
 
 /** Extends the sync services of `device` with a Jest mock for each remaining service. */
 export function createFakeServices(device: FakeDevice, { isScreenReaderEnabled = false } = {}) {
   return {
     ...device.services,
+    ...createFakeNotificationServices(),
     config: { version: '1.0.0', linkOrigin: 'https://eitherway.example' },
     haptics: { playSuccess: jest.fn(), playLightImpact: jest.fn() },
     sharing: {

@@ -1,8 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { App } from '../../App';
+import { App, createAppDependencies } from '../../App';
 import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
-import { createFeedbackStore } from '../../src/store/feedbackStore';
 import { updateSession } from '../../src/store/sessionTransitions';
 import { createClient, type Client } from '../../src/sync/client';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
@@ -72,12 +71,12 @@ export async function renderApp(options: RenderOptions = {}) {
   const device = createFakeDevice(server, MEMBER_ID);
   const services = createFakeServices(device, { isScreenReaderEnabled });
   options.prepareLaunch?.({ server, device, services });
-  const client = createClient(services);
+  const dependencies = createAppDependencies(services);
+  const { client, feedbackStore } = dependencies;
   const partnerClient = createClient(createFakeDevice(server, PARTNER_ID).services);
-  const feedbackStore = createFeedbackStore();
   await partnerClient.start();
 
-  render(<App dependencies={{ services, client, feedbackStore }} />);
+  render(<App dependencies={dependencies} />);
   await advanceTime();
   // The first load counts as the partner joining.
   act(() => client.listStore.setState((state) => updateSession(state, { partnerChange: null })));
@@ -87,5 +86,5 @@ export async function renderApp(options: RenderOptions = {}) {
     return feedbackStore.getState().announcement?.text;
   }
 
-  return { server, device, services, client, partnerClient, getAnnouncement };
+  return { ...dependencies, server, device, services, partnerClient, getAnnouncement };
 }
