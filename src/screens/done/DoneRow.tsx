@@ -1,0 +1,87 @@
+import type { ReactElement, Ref } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Avatar } from '../../components/Avatar';
+import { RowHighlight } from '../../components/RowHighlight';
+import { Text } from '../../components/Text';
+import { TextLink } from '../../components/TextLink';
+import { describeActor } from '../../domain/attribution';
+import { formatRelativeDatePhrase, formatTime } from '../../domain/dateLabel';
+import { getLocalTime } from '../../domain/localDate';
+import { getEffectiveDueDate } from '../../domain/task';
+import type { LocalDate } from '../../domain/time';
+import { useListState } from '../../hooks/useApp';
+import { useDisplayName, usePartnerName } from '../../hooks/useMembers';
+import { useToday } from '../../hooks/useToday';
+import type { DoneEntry } from '../../store/doneSelectors';
+import { useTheme } from '../../theme/useTheme';
+import { getActorLabel } from '../../domain/actorLabel';
+
+/** Untick wraps below the text when it would leave less than this, at the default text size. */
+const MIN_TEXT_WIDTH_PX = 110;
+
+interface DoneRowProps {
+  entry: DoneEntry;
+  is24HourFormat: boolean;
+  isHighlighted: boolean;
+  onUncomplete: (entry: DoneEntry) => void;
+  /** The element that the screen reader reads. */
+  ref: Ref<View>;
+}
+
+/** Returns "back on 23 Jan" for the latest completion of a recurring task that is not yet due. */
+function describeReturn({ task, isRevertible }: DoneEntry, today: LocalDate): string | undefined {
+  const dueDate = getEffectiveDueDate(task);
+  if (!isRevertible || dueDate === null || dueDate <= today) return undefined;
+  return `back ${formatRelativeDatePhrase(dueDate, today)}`;
+}
+
+export function DoneRow(props: DoneRowProps): ReactElement {
+  const { entry, is24HourFormat, isHighlighted, onUncomplete, ref } = props;
+  const { task, completedBy, completedAt, isRevertible } = entry;
+  const { shadows } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const displayName = useDisplayName();
+  const partnerName = usePartnerName();
+  const today = useToday();
+  const timeZone = useListState((state) => state.timeZone);
+
+  const actorLabel = getActorLabel(completedBy, partnerName);
+  const timeLabel = formatTime(getLocalTime(completedAt, timeZone), is24HourFormat);
+  const returnLabel = describeReturn(entry, today);
+  return (
+    <View
+      className="mb-rowGap min-h-row flex-row items-center gap-3 rounded-row bg-surface pl-3"
+      style={shadows.row}
+    >
+      {isHighlighted && <RowHighlight color="accent" />}
+      <Avatar
+        name={completedBy === 'me' ? displayName : actorLabel}
+        member={completedBy}
+        size="large"
+      />
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 pr-card">
+        <View
+          ref={ref}
+          accessible
+          aria-label={`${task.title}, done by ${describeActor(completedBy, partnerName)}, ${timeLabel}`}
+          accessibilityHint={returnLabel}
+          className="shrink grow py-2.5"
+          style={{ flexBasis: MIN_TEXT_WIDTH_PX * fontScale }}
+        >
+          <Text variant="row">{task.title}</Text>
+          <Text variant="caption" color="textSecondary">
+            {[actorLabel, timeLabel, returnLabel].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {isRevertible && (
+          <TextLink
+            label="Untick"
+            accessibilityLabel={`Untick ${task.title}`}
+            onPress={() => onUncomplete(entry)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
