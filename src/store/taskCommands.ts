@@ -27,6 +27,8 @@ export interface TaskCommands {
   completeTask(taskId: string, occurrenceDate: LocalDate | null): AppliedOperation | null;
   uncompleteTask(taskId: string, completionId: string): AppliedOperation | null;
   deleteTask(taskId: string): AppliedOperation | null;
+  /** Returns null unless the task is deleted. */
+  restoreTask(taskId: string): AppliedOperation | null;
   skipTask(taskId: string, occurrenceDate: LocalDate): AppliedOperation | null;
   postponeTask(
     taskId: string,
@@ -103,6 +105,11 @@ export function createTaskCommands(
     return enqueueOperation({ ...createHeader(taskId), kind: 'delete' });
   }
 
+  function restoreTask(taskId: string): AppliedOperation | null {
+    if (findTask(taskId)?.status !== 'deleted') return null;
+    return enqueueOperation({ ...createHeader(taskId), kind: 'restore' });
+  }
+
   function skipTask(taskId: string, occurrenceDate: LocalDate): AppliedOperation | null {
     if (!isOpenOccurrence(taskId, occurrenceDate)) return null;
     return enqueueOperation({ ...createHeader(taskId), kind: 'skip', occurrenceDate });
@@ -124,7 +131,7 @@ export function createTaskCommands(
       case 'complete':
         return uncompleteTask(taskId, operation.id);
       case 'delete':
-        return enqueueOperation({ ...createHeader(taskId), kind: 'restore' });
+        return restoreTask(taskId);
       case 'skip': {
         const { occurrenceDate } = operation;
         const header = createHeader(taskId);
@@ -155,6 +162,7 @@ export function createTaskCommands(
     completeTask,
     uncompleteTask,
     deleteTask,
+    restoreTask,
     skipTask,
     postponeTask,
     undoOperation,

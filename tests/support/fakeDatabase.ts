@@ -1,6 +1,6 @@
 import { COMPLETION_EVENT_KINDS } from '../../src/domain/changeEvent';
-import type { ListDatabase, Observer } from '../../src/services/server';
-import type { FakeNetwork } from './fakeNetwork';
+import type { ListDatabase, MemberObserver, Observer } from '../../src/services/server';
+import type { FakeNetwork, ListenerName } from './fakeNetwork';
 import type { FakeServer } from './fakeServer';
 
 /** One device's view of `server`, through `network`. */
@@ -8,12 +8,13 @@ export function createFakeDatabase(server: FakeServer, network: FakeNetwork): Li
   const reconnectHandlers = new Set<() => void>();
 
   /** Calls `emit` asynchronously after each change. `isFirst` is true once per connection. */
-  function subscribeToServer(emit: (isFirst: boolean) => void) {
+  function subscribeToServer(emit: (isFirst: boolean) => void, listenerName?: ListenerName) {
     let isActive = true;
     let isFirst = true;
     function scheduleEmit() {
       void Promise.resolve().then(() => {
-        if (!isActive || !network.canReachServer()) return;
+        const isPaused = network.pausedListeners.getValue().some((name) => name === listenerName);
+        if (!isActive || isPaused || !network.canReachServer()) return;
         const wasFirst = isFirst;
         isFirst = false;
         emit(wasFirst);
@@ -23,12 +24,15 @@ export function createFakeDatabase(server: FakeServer, network: FakeNetwork): Li
       isFirst = true;
       scheduleEmit();
     }
-    const unsubscribe = server.subscribeToChanges(scheduleEmit);
+    const subscriptions = [
+      server.subscribeToChanges(scheduleEmit),
+      network.pausedListeners.subscribe(scheduleEmit),
+      network.subscribeToReachability(reconnect),
+    ];
     reconnectHandlers.add(reconnect);
-    scheduleEmit();
     return () => {
       isActive = false;
-      unsubscribe();
+      for (const unsubscribe of subscriptions) unsubscribe();
       reconnectHandlers.delete(reconnect);
     };
   }
@@ -42,13 +46,31 @@ export function createFakeDatabase(server: FakeServer, network: FakeNetwork): Li
     });
   }
 
-  function subscribeToRecords<Value>(getRecords: () => Value[], observer: Observer<Value[]>) {
+  function subscribeToRecords<Value>(
+    listenerName: ListenerName,
+    getRecords: () => Value[],
+    observer: Observer<Value[]>,
+  ) {
     const emittedRecords = new Set<Value>();
     return subscribeToServer((isFirst) => {
       const records = getRecords().filter((record) => !emittedRecords.has(record));
       for (const record of records) emittedRecords.add(record);
       if (isFirst || records.length > 0) observer.onValue(records);
+    }, listenerName);
+  }
+
+  function subscribeToMember(memberId: string, observer: MemberObserver) {
+    const unsubscribeFromValue = subscribeToValue(
+      () => server.members.get(memberId) ?? null,
+      observer,
+    );
+    const unsubscribeFromReachability = network.subscribeToReachability((isReachable) => {
+      if (!isReachable) observer.onDisconnect();
     });
+    return () => {
+      unsubscribeFromValue();
+      unsubscribeFromReachability();
+    };
   }
 
   function getTasks(listId: string) {
@@ -74,13 +96,13 @@ export function createFakeDatabase(server: FakeServer, network: FakeNetwork): Li
       })),
     subscribeToTasks: (listId, sinceMs, observer) =>
       subscribeToRecords(
+        'tasks',
         () => getTasks(listId).filter((task) => task.syncedAt > sinceMs),
         observer,
       ),
     subscribeToCompletionEvents: (listId, sinceMs, observer) =>
-      subscribeToRecords(() => getCompletionEvents(listId, sinceMs), observer),
-    subscribeToMember: (memberId, observer) =>
-      subscribeToValue(() => server.members.get(memberId) ?? null, observer),
+      subscribeToRecords('events', () => getCompletionEvents(listId, sinceMs), observer),
+    subscribeToMember,
     subscribeToPartner: (scope, observer) =>
       subscribeToValue(() => server.findPartner(scope), observer),
     updateProfile: (memberId, changes) =>

@@ -1,8 +1,8 @@
 import type { ChangeEvent } from '../../src/domain/changeEvent';
 import { DEFAULT_PROFILE, type Member } from '../../src/domain/member';
 import type { Operation } from '../../src/domain/operation';
-import { applyOperation } from '../../src/domain/reducer/applyOperation';
 import { getRequiredEventId } from '../../src/domain/reducer/completion';
+import { planCommit } from '../../src/domain/reducer/planCommit';
 import { ServerError } from '../../src/domain/serverError';
 import type { Task } from '../../src/domain/task';
 import type { CommitResult, ListRecords, Scope } from '../../src/services/server';
@@ -65,7 +65,7 @@ export function createFakeServer(getNowMs: () => number = () => Date.now()) {
     const event = events.get(operation.id) ?? null;
     const completionEvent = events.get(getRequiredEventId(task, operation) ?? '') ?? null;
     const context = { ...scope, partnerId: findPartner(scope)?.id ?? null, completionEvent };
-    const result = event === null ? applyOperation(task, operation, context) : null;
+    const result = planCommit({ task, event, context }, operation);
     if (result === null) return { task, event };
     const syncedAt = getNowMs();
     writeRecords({
