@@ -5,10 +5,12 @@ import { Platform } from 'react-native';
 import { registerApp } from '../App';
 import appJson from '../app.json';
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
+import { createAccountApi, PROBE_SETTINGS } from '../src/services/firebase/accountApi';
 import { createFirebaseServices } from '../src/services/firebase/firebaseServices';
 import { createPhonePersistence } from '../src/services/firebase/phonePersistence';
 import { connectEmulators } from './connectEmulators';
 import { getLinkOrigin, LOOPBACK_HOST } from './endpoints';
+import { fakeIdentityProvider } from './fakeIdentityProvider';
 import { loggingCrashReporter } from './loggingCrashReporter';
 import { browserServices } from './preview/browserServices';
 import { createDevNotificationServices } from './push/devNotificationServices';
@@ -27,6 +29,8 @@ registerApp({
   ...(isBrowser ? browserServices : {}),
   ...createDevNotificationServices(host),
   ...createFirebaseServices(connection, loggingCrashReporter),
+  accountApi: createAccountApi(connection, connectEmulators({ host, ...PROBE_SETTINGS })),
+  identityProvider: fakeIdentityProvider,
   crashReporter: loggingCrashReporter,
   config: { version: appJson.expo.version, linkOrigin: getLinkOrigin(host) },
 });

@@ -5,6 +5,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createFunctions } from '../../functions/src/createFunctions';
+import { devEmailServices } from '../devEmailServices';
 import { createFakeNotifier } from '../push/fakeNotifier';
 
 const app = initializeApp();
@@ -17,4 +18,5 @@ export = createFunctions({
   getClientAddress: () => randomUUID(),
   notifier: createFakeNotifier(getFirestore(app)),
   notifierSecrets: [],
+  ...devEmailServices,
 });

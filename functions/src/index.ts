@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { createProductionEmailServices } from './account/productionEmailServices';
 import { getCloudRunClientAddress } from './clientAddress';
 import { createFunctions } from './createFunctions';
 import { createProductionNotifier } from './notifications/productionNotifier';
@@ -14,4 +15,5 @@ export = createFunctions({
   getNowMs: Date.now,
   getClientAddress: getCloudRunClientAddress,
   ...createProductionNotifier(app),
+  ...createProductionEmailServices(),
 });

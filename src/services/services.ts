@@ -1,3 +1,4 @@
+import type { AccountServices } from './account';
 import type { NotificationServices } from './notifications';
 import type {
   AppConfig,
@@ -24,7 +25,7 @@ export interface SyncServices {
 }
 
 /** Everything outside the app's own code. Each entry point builds one and hands it in. */
-export interface Services extends SyncServices, NotificationServices {
+export interface Services extends SyncServices, NotificationServices, AccountServices {
   config: AppConfig;
   haptics: Haptics;
   sharing: Sharing;

@@ -1,4 +1,5 @@
 import type { Services } from '../../src/services/services';
+import { createFakeAccountServices } from './fakeAccountServices';
 import type { FakeDevice } from './fakeDevice';
 import { createFakeNotificationServices } from './fakeNotificationServices';
 
@@ -6,6 +7,7 @@ import { createFakeNotificationServices } from './fakeNotificationServices';
 export function createFakeServices(device: FakeDevice, { isScreenReaderEnabled = false } = {}) {
   return {
     ...device.services,
+    ...createFakeAccountServices(device),
     ...createFakeNotificationServices(),
     config: { version: '1.0.0', linkOrigin: 'https://eitherway.example' },
     haptics: { playSuccess: jest.fn(), playLightImpact: jest.fn() },
