@@ -17,7 +17,7 @@ export function Announcer(): ReactElement | null {
   // TalkBack ignores a region without a size. The key makes it read a repeated text again.
   return (
     <View
-      role="status"
+      testID="announcer"
       aria-live="polite"
       collapsable={false}
       className="absolute bottom-0 size-px overflow-hidden"

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, Ref } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { BrandMark } from '../../components/BrandMark';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { TextLink } from '../../components/TextLink';
+import { useListState } from '../../hooks/useApp';
+import { selectDoneEntries } from '../../store/doneSelectors';
+import type { ListState } from '../../store/listState';
+import { selectIsOffline } from '../../store/syncSelectors';
+import { selectTaskSections } from '../../store/taskSelectors';
+import { ListSkeleton } from './ListSkeleton';
+
+const CONTENT = {
+  noTasks: { title: 'No tasks yet.', message: 'Add one below.' },
+  allDone: { title: 'All done.', message: 'Nothing left for today.' },
+  noMatch: { title: 'Nothing for you.', message: 'Everything that’s left is in Theirs.' },
+  notLoaded: { title: 'Your list is on its way.', message: 'It loads as soon as you’re online.' },
+};
+
+/** The header, the add field, the tab bar and this message take about this much of the window. */
+const OCCUPIED_HEIGHT_PX = 640;
+
+interface EmptyListProps {
+  isFiltered: boolean;
+  onClearFilter: () => void;
+  ref: Ref<View>;
+}
+
+function getEmptyReason(state: ListState, isFiltered: boolean): keyof typeof CONTENT | 'loading' {
+  if (state.isLoadingList) return selectIsOffline(state) ? 'notLoaded' : 'loading';
+  if (isFiltered && selectTaskSections(state).partner.length > 0) return 'noMatch';
+  return selectDoneEntries(state)[0]?.completedDate === state.today ? 'allDone' : 'noTasks';
+}
+
+function selectIsFirstRun({ tasks, session }: ListState): boolean {
+  return tasks.size === 0 && session.partner === null && session.account === null;
+}
+
+export function EmptyList({ isFiltered, onClearFilter, ref }: EmptyListProps): ReactElement {
+  const navigation = useNavigation();
+  const reason = useListState((state) => getEmptyReason(state, isFiltered));
+  const isFirstRun = useListState(selectIsFirstRun);
+  const freeHeight = Math.max(0, useWindowDimensions().height - OCCUPIED_HEIGHT_PX);
+  if (reason === 'loading') return <ListSkeleton />;
+
+  const { title, message } = CONTENT[reason];
+  return (
+    <View className="items-center" style={{ paddingTop: freeHeight / 2, gap: freeHeight / 4 }}>
+      <View ref={ref} accessible aria-label={`${title} ${message}`} className="self-stretch pb-2">
+        <EmptyState illustration={<BrandMark />} title={title} message={message} />
+      </View>
+      {reason === 'noMatch' && (
+        <Button label="Show everything" variant="tonal" size="compact" onPress={onClearFilter} />
+      )}
+      {isFirstRun && (
+        <TextLink
+          prefix="New phone?"
+          label="Sign in"
+          onPress={() => navigation.navigate('Account', { intent: 'signIn' })}
+        />
+      )}
+    </View>
+  );
+}
