@@ -1,0 +1,94 @@
+import { useEffect, type ReactElement } from 'react';
+
+import type { IconName } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { describeActor, getLastCompletion } from '../../domain/attribution';
+import type { ConcurrentChange } from '../../domain/concurrentChange';
+import { formatRelativeDatePhrase } from '../../domain/dateLabel';
+import { getLaterDate } from '../../domain/localDate';
+import { getEffectiveDueDate, type Task } from '../../domain/task';
+import { useClient, useFeedback, useListState } from '../../hooks/useApp';
+import { usePartnerName } from '../../hooks/useMembers';
+import { useTaskActions } from '../../hooks/useTaskActions';
+import { useToday } from '../../hooks/useToday';
+import { selectMemberIds } from '../../store/taskSelectors';
+
+interface ConcurrentChangeNoticeProps {
+  change: ConcurrentChange;
+  task: Task;
+  /** Called when the member chooses to go on with the task's current occurrence. */
+  onAccept: () => void;
+}
+
+interface NoticeContent {
+  icon: IconName;
+  title: string;
+  message: string;
+  actionLabel: string;
+  onPress: () => void;
+}
+
+/** Says what happened to the task on another device while its editor was open. */
+export function ConcurrentChangeNotice({
+  change,
+  task,
+  onAccept,
+}: ConcurrentChangeNoticeProps): ReactElement {
+  const { commands } = useClient();
+  const actions = useTaskActions();
+  const feedback = useFeedback();
+  const today = useToday();
+  const timeZone = useListState((state) => state.timeZone);
+  const completion = getLastCompletion(task, useListState(selectMemberIds), timeZone);
+  const completerName = describeActor(completion?.actor ?? 'partner', usePartnerName());
+  const dueDate = getLaterDate(getEffectiveDueDate(task) ?? today, today);
+
+  function restoreTask(): void {
+    commands.restoreTask(task.id);
+    feedback.announceText('The task is back on the list');
+  }
+
+  function uncompleteTask(): void {
+    if (task.completionId !== null) actions.uncompleteTask(task, task.completionId);
+  }
+
+  const nextOccurrence = {
+    message: `It’s next due ${formatRelativeDatePhrase(dueDate, today)}.`,
+    actionLabel: 'Got it',
+    onPress: onAccept,
+  };
+  const contentByChange: Record<ConcurrentChange, NoticeContent> = {
+    deleted: {
+      icon: 'delete-outline',
+      title: 'This task was deleted',
+      message: 'Put it back on the list to save any changes.',
+      actionLabel: 'Restore',
+      onPress: restoreTask,
+    },
+    completed: {
+      icon: 'task-alt',
+      title: `Completed by ${completerName}`,
+      message: 'It has moved to Done. You can still save changes.',
+      actionLabel: 'Untick',
+      onPress: uncompleteTask,
+    },
+    occurrenceCompleted: {
+      icon: 'task-alt',
+      title: `Completed by ${completerName}`,
+      ...nextOccurrence,
+    },
+    occurrenceSkipped: { icon: 'redo', title: 'This one was skipped', ...nextOccurrence },
+    rescheduled: { icon: 'event', title: 'The date has changed', ...nextOccurrence },
+  };
+  const content = contentByChange[change];
+  const announcement = `${content.title}. ${content.message}`;
+  useEffect(() => feedback.announceText(announcement), [feedback, announcement]);
+
+  return (
+    <Notice
+      {...content}
+      tone={change === 'deleted' ? 'warning' : 'accent'}
+      className="mx-gutter mb-1.5"
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { getHitSlop, Touchable } from '../../components/Touchable';
+import { SIZES } from '../../theme/scales';
+
+interface SelectButtonProps {
+  label: string;
+  value: string;
+  onPress: () => void;
+}
+
+/** Shows `value`, and opens the sheet that changes it. Only the screen reader gets `label`. */
+export function SelectButton({ label, value, onPress }: SelectButtonProps): ReactElement {
+  return (
+    <Touchable
+      accessibilityLabel={`${label}, ${value}`}
+      onPress={onPress}
+      hitSlop={getHitSlop(SIZES.chip)}
+      className="min-h-chip flex-row items-center gap-0.5 rounded-iconButton bg-surfaceVariant pl-3.5 pr-2"
+    >
+      <Text variant="row">{value}</Text>
+      <Icon name="expand-more" color="textPrimary" />
+    </Touchable>
+  );
+}
