@@ -1,7 +1,84 @@
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import { TabHeader } from '../../components/TabHeader';
+import { useListState } from '../../hooks/useApp';
+import type { TabRouteProps } from '../../navigation/routes';
+import { selectRecurringSections } from '../../store/recurringSelectors';
+import { ListSkeleton } from '../list/ListSkeleton';
+import { SlidingCell, SlidingContext } from '../list/SlidingCell';
+import { useDisplayedItems } from '../list/useDisplayedItems';
+import { EMPTY_LIST_KEY, useRowFocus } from '../shared/useRowFocus';
+import { TabScreen } from '../shared/TabScreen';
+import { RecurringEmptyState } from './RecurringEmptyState';
+import { RecurringHeader, RecurringSectionHeading } from './RecurringHeadings';
+import { getRecurringKeys, parseRecurringKey } from './recurringItems';
+import { RecurringRow } from './RecurringRow';
 
-export function RecurringScreen(): ReactElement {
-  return <TabHeader eyebrow="Eitherway" title="Recurring" className="px-gutter" />;
+function getItemType(key: string): string {
+  const { section, taskId } = parseRecurringKey(key);
+  return taskId === null ? 'heading' : section;
+}
+
+export function RecurringScreen({ navigation }: TabRouteProps<'Recurring'>): ReactElement {
+  const listRef = useRef<FlashListRef<string>>(null);
+  const isLoadingList = useListState((state) => state.isLoadingList);
+  const currentKeys = useListState(
+    useShallow((state) => getRecurringKeys(selectRecurringSections(state))),
+  );
+  const { keys, isSliding, setIsTouching } = useDisplayedItems(listRef, currentKeys);
+  const sliding = useMemo(() => ({ keys, isSliding }), [keys, isSliding]);
+
+  const taskIds = useMemo(() => keys.flatMap((key) => parseRecurringKey(key).taskId ?? []), [keys]);
+  const scrollToTask = useCallback(
+    async (taskId: string) => {
+      const index = keys.findIndex((key) => parseRecurringKey(key).taskId === taskId);
+      if (index >= 0) await listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    },
+    [keys],
+  );
+  const { registerView, followRow } = useRowFocus(taskIds, scrollToTask);
+  const openTask = useCallback(
+    (taskId: string) => navigation.navigate('TaskEditor', { taskId }),
+    [navigation],
+  );
+
+  function renderItem({ item: key }: { item: string }): ReactElement {
+    const { section, taskId } = parseRecurringKey(key);
+    if (taskId === null) return <RecurringSectionHeading section={section} />;
+    return (
+      <RecurringRow
+        taskId={taskId}
+        section={section}
+        onOpen={openTask}
+        followRow={followRow}
+        registerView={registerView}
+      />
+    );
+  }
+
+  const emptyState = <RecurringEmptyState ref={(view) => registerView(EMPTY_LIST_KEY, view)} />;
+  return (
+    <TabScreen title="Recurring">
+      {(scrollProps) => (
+        <SlidingContext value={sliding}>
+          <FlashList
+            {...scrollProps}
+            ref={listRef}
+            data={keys}
+            keyExtractor={String}
+            getItemType={getItemType}
+            renderItem={renderItem}
+            CellRendererComponent={SlidingCell}
+            ListHeaderComponent={RecurringHeader}
+            ListEmptyComponent={isLoadingList ? ListSkeleton : emptyState}
+            showsVerticalScrollIndicator={false}
+            onTouchStart={() => setIsTouching(true)}
+            onTouchEnd={() => setIsTouching(false)}
+            onScrollEndDrag={() => setIsTouching(false)}
+          />
+        </SlidingContext>
+      )}
+    </TabScreen>
+  );
 }

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SectionLabel } from '../../components/SectionLabel';
+import { TabHeader } from '../../components/TabHeader';
+import { useListState } from '../../hooks/useApp';
+import {
+  selectRecurringSections,
+  type RecurringSection,
+  type RecurringSections,
+} from '../../store/recurringSelectors';
+
+const SECTION_LABELS: Record<RecurringSection, string> = { ready: 'Ready', comingUp: 'Coming up' };
+
+/** Returns "2 ready, 3 coming up", leaving out an empty section. */
+function getEyebrow({ ready, comingUp }: RecurringSections): string {
+  const counts: string[] = [];
+  if (ready.length > 0) counts.push(`${ready.length} ready`);
+  if (comingUp.length > 0) counts.push(`${comingUp.length} coming up`);
+  return counts.length > 0 ? counts.join(', ') : 'Chores that come back';
+}
+
+export function RecurringHeader(): ReactElement {
+  const eyebrow = useListState((state) => getEyebrow(selectRecurringSections(state)));
+  return <TabHeader eyebrow={eyebrow} title="Recurring" className="pb-1.5" />;
+}
+
+export function RecurringSectionHeading({ section }: { section: RecurringSection }): ReactElement {
+  const taskCount = useListState((state) => selectRecurringSections(state)[section].length);
+  return (
+    <View className="-mt-rowGap">
+      <SectionLabel label={SECTION_LABELS[section]} count={taskCount} />
+    </View>
+  );
+}
