@@ -16,6 +16,12 @@ function countCancellations(events: readonly ChangeEvent[]): Map<string, number>
   return counts;
 }
 
+/** The id breaks a tie, so that both devices list the same order. */
+function compareNewestFirst({ event: first }: Completion, { event: second }: Completion): number {
+  if (first.at !== second.at) return second.at - first.at;
+  return first.id < second.id ? 1 : -1;
+}
+
 /** Returns the completions in `events` that are in effect, newest first. */
 export function getCompletions(
   events: readonly ChangeEvent[],
@@ -31,5 +37,5 @@ export function getCompletions(
     const isDeletedOneOff = task.status === 'deleted' && event.previous?.nextDueAt === null;
     if (!isCancelled && !isDeletedOneOff) completions.push({ event, task });
   }
-  return completions.sort((first, second) => second.event.at - first.event.at);
+  return completions.sort(compareNewestFirst);
 }

@@ -43,8 +43,8 @@ export const operationSchema = z.discriminatedUnion('kind', [
     kind: z.literal('uncomplete'),
     completionId: z.string().min(1),
     /**
-     * True if the completion was still queued. The member could not have seen it meet a completion
-     * by the partner, so the partner's completion is left in effect.
+     * True for an Undo, and for an Untick of a completion that is still queued. It withdraws only
+     * the member's own completion, so one by the partner is left in effect.
      */
     isRetraction: z.boolean(),
   }),

@@ -55,9 +55,12 @@ export function receiveTasks(state: ListState, tasks: Task[], nowMs: number): Li
   const remoteTasks = tasks.filter(
     (task) => isNewer(state, task) && !queuedIds.has(task.lastEventId),
   );
+  // A task can arrive ahead of its event. The optimistic event stands in, so Done does not flicker.
+  const committedIds = new Set(tasks.map((task) => task.lastEventId));
+  const events = state.pendingEvents.filter((event) => committedIds.has(event.id));
   const { cursors } = state;
   return {
-    ...mergeRecords(state, { tasks, events: [] }),
+    ...mergeRecords(state, { tasks, events }),
     cursors: cursors && {
       ...cursors,
       tasks: getHighestSyncedAt(tasks, cursors.tasks),
@@ -116,9 +119,10 @@ export function evictHistory(state: ListState, nowMs: number): ListState {
       Math.max(task.syncedAt, task.updatedAt) < cutoffMs &&
       !queuedTaskIds.has(task.id),
   );
+  // Server time keeps the commit order, so a completion never outlives the event that cancels it.
   const confirmedEvents = removeRecords(
     state.confirmedEvents,
-    (event) => Math.max(event.syncedAt, event.at) < cutoffMs && !queuedTaskIds.has(event.taskId),
+    (event) => (event.syncedAt || event.at) < cutoffMs && !queuedTaskIds.has(event.taskId),
   );
   return replayQueue({ ...state, confirmedTasks, confirmedEvents });
 }

@@ -1,8 +1,19 @@
 import { COMPLETION_EVENT_KINDS, type ChangeEvent } from '../domain/changeEvent';
+import type { Operation } from '../domain/operation';
 import { applyOperation } from '../domain/reducer/applyOperation';
 import { getRequiredEventId } from '../domain/reducer/completion';
 import type { ListState } from './listState';
 import { getListId, getMemberIds } from './session';
+
+/** Returns whether the listener has delivered the result of `operation` ahead of its response. */
+function isConfirmed(state: ListState, operation: Operation): boolean {
+  const task = state.confirmedTasks.get(operation.taskId);
+  if (task === undefined) return false;
+  const event = state.confirmedEvents.get(operation.id);
+  return (
+    task.lastEventId === operation.id || (event !== undefined && task.syncedAt > event.syncedAt)
+  );
+}
 
 /**
  * Returns `state` with the visible records of `taskIds` recomputed from the confirmed records and
@@ -29,7 +40,7 @@ export function replayTasks(state: ListState, taskIds: Iterable<string>): ListSt
   const memberIds = getMemberIds(state.session);
   const listId = getListId(state.session);
   for (const { op: operation } of state.queue) {
-    if (!replayedIds.has(operation.taskId)) continue;
+    if (!replayedIds.has(operation.taskId) || isConfirmed(state, operation)) continue;
     const task = tasks.get(operation.taskId) ?? null;
     const completionEvent = findEvent(getRequiredEventId(task, operation));
     const result = applyOperation(task, operation, { ...memberIds, listId, completionEvent });

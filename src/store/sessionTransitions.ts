@@ -1,4 +1,5 @@
 import { EITHER, getAssigneeRole } from '../domain/assignee';
+import { addDays, getLocalDate } from '../domain/localDate';
 import type { Member, MemberProfile } from '../domain/member';
 import type { Operation } from '../domain/operation';
 import { getSchedule, type Task } from '../domain/task';
@@ -20,15 +21,16 @@ export function receiveUser(state: ListState, user: AuthUser | null): ListState 
   return updateSession({ ...state, user }, { account: user.account });
 }
 
-/** Moves to the list of `member`. Only the tasks that never reached the old list stay queued. */
+/**
+ * Moves to the list of `member` with the queue intact. A merged or copied task keeps its id, and an
+ * operation on a task that stayed behind has no effect.
+ */
 function switchList(state: ListState, member: Member): ListState {
-  const addedTaskIds = new Set(
-    state.queue.filter((entry) => entry.op.kind === 'add').map((entry) => entry.op.taskId),
-  );
   return replayQueue({
     ...updateSession(state, { member, partner: null, partnerChange: null }),
     ...EMPTY_RECORDS,
-    queue: state.queue.filter((entry) => addedTaskIds.has(entry.op.taskId)),
+    // The old list refuses a former member's commits, which says nothing about the new one.
+    queue: state.queue.map((entry) => ({ ...entry, attempts: 0 })),
     isLoadingList: true,
   });
 }
@@ -39,6 +41,13 @@ export function receiveMember(state: ListState, member: Member): ListState {
   if (previousMember === null) return replayQueue(updateSession(state, { member }));
   if (previousMember.listId !== member.listId) return switchList(state, member);
   return updateSession(state, { member });
+}
+
+/** A first load also delivers a long-standing partner, as after a sign-in on a new phone. */
+function isNewPairing(state: ListState, partner: Member): boolean {
+  if (state.cursors !== null) return true;
+  const pairedAt = Math.max(partner.joinedAt, state.session.member?.joinedAt ?? 0);
+  return getLocalDate(pairedAt, state.timeZone) >= addDays(state.today, -1);
 }
 
 export function receivePartner(state: ListState, member: Member | null): ListState {
@@ -52,7 +61,8 @@ export function receivePartner(state: ListState, member: Member | null): ListSta
   const { id, displayName, joinedAt } = member;
   const partner = { id, displayName, joinedAt };
   if (id === previousPartner?.id) return updateSession(state, { partner });
-  const partnerChange = { kind: 'joined', displayName } as const;
+  const joinedChange = { kind: 'joined', displayName } as const;
+  const partnerChange = isNewPairing(state, member) ? joinedChange : null;
   return replayQueue(updateSession(state, { partner, partnerChange }));
 }
 

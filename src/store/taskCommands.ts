@@ -41,11 +41,11 @@ export interface TaskCommands {
   discardOperations(taskId: string): void;
 }
 
-/** `unsentOperationIds` gains each new operation's id. The sender removes it before a commit. */
+/** `unsentOperations` gains each undoable operation. The sender removes it before a commit. */
 export function createTaskCommands(
   store: ListStore,
   { clock, createId }: Pick<SyncServices, 'clock' | 'createId'>,
-  unsentOperationIds: Set<string>,
+  unsentOperations: WeakSet<Operation>,
 ): TaskCommands {
   function findTask(taskId: string): Task | undefined {
     return store.getState().tasks.get(taskId);
@@ -64,7 +64,7 @@ export function createTaskCommands(
     const previousTask = findTask(draft.taskId);
     if (previousTask === undefined) return null;
     const operation = { ...draft, at: getOperationTime(previousTask, draft) };
-    unsentOperationIds.add(operation.id);
+    unsentOperations.add(operation);
     store.setState((state) => enqueueOperations(state, [operation]));
     return { operation, previousTask, task: findTask(draft.taskId) ?? previousTask };
   }
@@ -128,8 +128,16 @@ export function createTaskCommands(
   function enqueueInverse({ operation, previousTask }: AppliedOperation): AppliedOperation | null {
     const { id: taskId, postponedUntil } = previousTask;
     switch (operation.kind) {
-      case 'complete':
-        return uncompleteTask(taskId, operation.id);
+      case 'complete': {
+        const completionId = operation.id;
+        const header = createHeader(taskId);
+        return enqueueOperation({
+          ...header,
+          kind: 'uncomplete',
+          completionId,
+          isRetraction: true,
+        });
+      }
       case 'delete':
         return restoreTask(taskId);
       case 'skip': {
@@ -145,11 +153,12 @@ export function createTaskCommands(
   }
 
   function undoOperation(applied: AppliedOperation): void {
-    const operationId = applied.operation.id;
-    const isUnsent = unsentOperationIds.delete(operationId);
-    if (isUnsent)
-      store.setState((state) => removeOperations(state, ({ id }) => id === operationId));
-    else enqueueInverse(applied);
+    const { operation } = applied;
+    if (unsentOperations.has(operation)) {
+      store.setState((state) => removeOperations(state, (entry) => entry.id === operation.id));
+    } else {
+      enqueueInverse(applied);
+    }
   }
 
   function discardOperations(taskId: string): void {

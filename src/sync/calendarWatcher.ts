@@ -1,25 +1,35 @@
 import { getMsUntilNextDay } from '../domain/localDate';
+import { MINUTE_MS } from '../domain/time';
 import type { Unsubscribe } from '../services/platform';
 import type { SyncServices } from '../services/services';
 import { evictHistory } from '../store/cacheTransitions';
 import { readCalendar, type ListStore } from '../store/listState';
 
-/** Keeps `today` and `timeZone` current, at midnight and on foreground, and evicts old history. */
+/** `Clock` has no event for a change of the time zone or the system time. */
+const POLL_INTERVAL_MS = MINUTE_MS;
+
+/** Keeps `today` and `timeZone` current, and evicts old history at launch and on each new day. */
 export function watchCalendar(store: ListStore, { clock, lifecycle }: SyncServices): Unsubscribe {
-  let midnightTimer: ReturnType<typeof setTimeout> | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
   function updateCalendar(): void {
-    const nowMs = clock.getNowMs();
-    const calendar = readCalendar(clock);
-    store.setState((state) => evictHistory({ ...state, ...calendar }, nowMs));
-    clearTimeout(midnightTimer);
-    midnightTimer = setTimeout(updateCalendar, getMsUntilNextDay(nowMs, calendar.timeZone));
+    store.setState((state) => evictHistory({ ...state, ...readCalendar(clock) }, clock.getNowMs()));
+  }
+
+  function pollCalendar(): void {
+    const { today, timeZone } = readCalendar(clock);
+    const state = store.getState();
+    if (today !== state.today || timeZone !== state.timeZone) updateCalendar();
+    const delayMs = Math.min(getMsUntilNextDay(clock.getNowMs(), timeZone), POLL_INTERVAL_MS);
+    clearTimeout(timer);
+    timer = setTimeout(pollCalendar, delayMs);
   }
 
   updateCalendar();
-  const unsubscribe = lifecycle.subscribeToForeground(updateCalendar);
+  pollCalendar();
+  const unsubscribe = lifecycle.subscribeToForeground(pollCalendar);
   return () => {
-    clearTimeout(midnightTimer);
+    clearTimeout(timer);
     unsubscribe();
   };
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { MemberProfile } from '../domain/member';
+import type { Operation } from '../domain/operation';
 import type { Unsubscribe } from '../services/platform';
 import type { SyncServices } from '../services/services';
 import { createInitialListState, type ListStore } from '../store/listState';
@@ -17,7 +18,9 @@ export interface Client {
   preferencesStore: PreferencesStore;
   commands: TaskCommands;
   sync: SyncEngine;
-  /** Loads the stored data and starts syncing, once. It never waits for the network. */
+  /** Loads the stored data, once, without starting to sync. */
+  loadStoredData(): Promise<void>;
+  /** Loads the stored data and starts syncing. It never waits for the network. */
   start(): Promise<void>;
   stop(): void;
   /** Applies `changes` at once, and uploads them when the server is reachable. */
@@ -30,30 +33,39 @@ export function createClient(services: SyncServices): Client {
   const listStore: ListStore = createStore(() => createInitialListState(services.clock));
   const preferencesStore = createPreferencesStore();
   const persistence = createPersistence(listStore, preferencesStore, services);
-  const unsentOperationIds = new Set<string>();
-  const sync = createSyncEngine({ store: listStore, services, persistence, unsentOperationIds });
-  let startup: Promise<void> | null = null;
+  const unsentOperations = new WeakSet<Operation>();
+  const sync = createSyncEngine({ store: listStore, services, persistence, unsentOperations });
+  let hydration: Promise<void> | null = null;
+  let isStarted = false;
   let unwatchCalendar: Unsubscribe | null = null;
 
-  async function startClient(): Promise<void> {
-    try {
-      await persistence.hydrateStores();
-    } catch (error) {
-      startup = null;
+  function loadStoredData(): Promise<void> {
+    hydration ??= persistence.hydrateStores().catch((error: unknown) => {
+      hydration = null;
       throw error;
-    }
-    unwatchCalendar = watchCalendar(listStore, services);
+    });
+    return hydration;
+  }
+
+  async function startClient(): Promise<void> {
+    isStarted = true;
+    await loadStoredData();
+    if (!isStarted) return;
+    unwatchCalendar ??= watchCalendar(listStore, services);
     sync.start();
   }
 
   return {
     listStore,
     preferencesStore,
-    commands: createTaskCommands(listStore, services, unsentOperationIds),
+    commands: createTaskCommands(listStore, services, unsentOperations),
     sync,
-    start: () => (startup ??= startClient()),
+    loadStoredData,
+    start: startClient,
     stop() {
+      isStarted = false;
       unwatchCalendar?.();
+      unwatchCalendar = null;
       sync.stop();
     },
     updateProfile: (changes) => listStore.setState((state) => changeProfile(state, changes)),

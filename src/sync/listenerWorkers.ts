@@ -23,7 +23,9 @@ export const DISCONNECT_GRACE_MS = 5 * SECOND_MS;
 
 /** Drops cursors that are too old to resume from, which starts a full load. */
 export function expireCursors(state: ListState, nowMs: number): ListState {
-  const isExpired = state.cursors !== null && nowMs - state.cursors.lastSyncAt > MAX_CURSOR_AGE_MS;
+  if (state.cursors === null) return state;
+  // A clock that was far ahead has evicted history that the cursors still cover.
+  const isExpired = Math.abs(nowMs - state.cursors.lastSyncAt) > MAX_CURSOR_AGE_MS;
   return isExpired ? { ...state, cursors: null } : state;
 }
 

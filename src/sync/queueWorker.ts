@@ -22,20 +22,19 @@ function getHeadEntries(queue: readonly PendingOp[]): PendingOp[] {
 
 /** Commits the queue: in order within a task, and concurrently across tasks. */
 export function startQueueWorker(context: SyncContext, scope: Scope): SyncWorker {
-  const { store, services, persistence, unsentOperationIds } = context;
+  const { store, services, persistence, unsentOperations } = context;
   const committingTaskIds = new Set<string>();
-  const backoffsByTaskId = new Map<string, Backoff>();
+  const backoffsByOperationId = new Map<string, Backoff>();
   let isStopped = false;
 
   function recordCommit({ op: operation }: PendingOp, result: CommitResult): void {
-    backoffsByTaskId.delete(operation.taskId);
     store.setState((state) => acknowledgeOperation(state, operation, result));
     setServerReachable(context, true);
   }
 
   function recordFailedCommit(entry: PendingOp, error: unknown): void {
-    const backoff = backoffsByTaskId.get(entry.op.taskId) ?? createBackoff(drainQueue);
-    backoffsByTaskId.set(entry.op.taskId, backoff);
+    const backoff = backoffsByOperationId.get(entry.id) ?? createBackoff(drainQueue);
+    backoffsByOperationId.set(entry.id, backoff);
     backoff.scheduleRetry();
     if (getServerErrorCode(error) === 'unreachable') {
       setServerReachable(context, false);
@@ -47,7 +46,7 @@ export function startQueueWorker(context: SyncContext, scope: Scope): SyncWorker
 
   async function commitEntry(entry: PendingOp): Promise<void> {
     committingTaskIds.add(entry.op.taskId);
-    unsentOperationIds.delete(entry.id);
+    unsentOperations.delete(entry.op);
     try {
       await persistence.waitForWrites();
       if (isStopped) return;
@@ -64,17 +63,24 @@ export function startQueueWorker(context: SyncContext, scope: Scope): SyncWorker
   function drainQueue(): void {
     const { queue, isNetworkConnected } = store.getState();
     if (isStopped || !isNetworkConnected) return;
-    const readyEntries = getHeadEntries(queue).filter(
-      ({ op: { taskId } }) =>
-        !committingTaskIds.has(taskId) && !backoffsByTaskId.get(taskId)?.isWaiting(),
+    const headEntries = getHeadEntries(queue);
+    retainBackoffs(headEntries);
+    const readyEntries = headEntries.filter(
+      ({ id, op }) =>
+        !committingTaskIds.has(op.taskId) && !backoffsByOperationId.get(id)?.isWaiting(),
     );
     const freeSlotCount = MAX_CONCURRENT_COMMITS - committingTaskIds.size;
     for (const entry of readyEntries.slice(0, freeSlotCount)) void commitEntry(entry);
   }
 
-  function resetBackoffs(): void {
-    for (const backoff of backoffsByTaskId.values()) backoff.resetDelay();
-    backoffsByTaskId.clear();
+  /** Cancels the backoff of every operation that is not in `entries`. */
+  function retainBackoffs(entries: PendingOp[]): void {
+    const retainedIds = new Set(entries.map((entry) => entry.id));
+    for (const [operationId, backoff] of backoffsByOperationId) {
+      if (retainedIds.has(operationId)) continue;
+      backoff.resetDelay();
+      backoffsByOperationId.delete(operationId);
+    }
   }
 
   const unsubscribe = store.subscribe((state, previousState) => {
@@ -84,13 +90,13 @@ export function startQueueWorker(context: SyncContext, scope: Scope): SyncWorker
 
   return {
     retryNow() {
-      resetBackoffs();
+      retainBackoffs([]);
       drainQueue();
     },
     stop() {
       isStopped = true;
       unsubscribe();
-      resetBackoffs();
+      retainBackoffs([]);
     },
   };
 }

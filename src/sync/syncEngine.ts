@@ -18,7 +18,7 @@ export interface SyncEngine {
   /** Does nothing while the engine is running. */
   start(): void;
   stop(): void;
-  /** Reopens the connection and skips every backoff delay. */
+  /** Reopens the connection, skips every backoff delay and repeats failed storage writes. */
   retryNow(): void;
   /** Resolves to true once the server has every local change, or to false after `timeoutMs`. */
   pushChanges(timeoutMs: number): Promise<boolean>;
@@ -39,6 +39,9 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   const listListeners = createWorkerGroup((scope) => startListListeners(context, scope));
   let sessionWorkers: SyncWorker[] = [];
   let subscriptions: Unsubscribe[] = [];
+  let isStarted = false;
+  /** The number of `runWhileStopped` actions in progress. */
+  let pauseCount = 0;
   let isRunning = false;
 
   function updateWorkers(): void {
@@ -54,6 +57,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
 
   function retryNow(): void {
     if (!isRunning) return;
+    context.persistence.retryWrites();
     store.setState((state) => expireCursors(state, services.clock.getNowMs()));
     services.database.reconnect().catch((error: unknown) => recordFailure(context, error));
     retryWorkers();
@@ -66,7 +70,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   }
 
   function startEngine(): void {
-    if (isRunning) return;
+    if (isRunning || !isStarted || pauseCount > 0) return;
     isRunning = true;
     store.setState((state) =>
       expireCursors({ ...state, user: undefined }, services.clock.getNowMs()),
@@ -92,8 +96,14 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
   }
 
   return {
-    start: startEngine,
-    stop: stopEngine,
+    start() {
+      isStarted = true;
+      startEngine();
+    },
+    stop() {
+      isStarted = false;
+      stopEngine();
+    },
     retryNow,
     pushChanges(timeoutMs) {
       retryWorkers();
@@ -105,11 +115,13 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
       return waitForState(store, (state) => state.taskBatchCount > taskBatchCount, timeoutMs);
     },
     async runWhileStopped(action) {
+      pauseCount += 1;
       stopEngine();
       try {
         return await action();
       } finally {
         await context.persistence.waitForWrites();
+        pauseCount -= 1;
         startEngine();
       }
     },

@@ -1,3 +1,4 @@
+import type { Operation } from '../domain/operation';
 import { getServerErrorCode } from '../domain/serverError';
 import type { SyncServices } from '../services/services';
 import type { ListStore } from '../store/listState';
@@ -8,7 +9,7 @@ export interface SyncContext {
   services: SyncServices;
   persistence: Persistence;
   /** The operations that no commit has been started for. Undo may drop only these. */
-  unsentOperationIds: Set<string>;
+  unsentOperations: WeakSet<Operation>;
 }
 
 /** One background activity of the sync engine. After `stop` it no longer touches the store. */

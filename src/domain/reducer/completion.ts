@@ -26,21 +26,31 @@ function getOccurrenceDate(task: Task, completion: Completion): LocalDate | null
   return isRecurring(task) ? (completion.occurrenceDate ?? task.nextDueAt) : null;
 }
 
+function isLaterOccurrenceSkipped(task: Task, { occurrenceDate }: Completion): boolean {
+  if (occurrenceDate === null || task.skippedOccurrenceDate === null) return false;
+  return task.skippedOccurrenceDate > occurrenceDate;
+}
+
 /** Returns the due date that follows `completion`, or null for a one-off task. */
 function getFollowingDueDate(task: Task, completion: Completion): LocalDate | null {
   const schedule = getSchedule(task);
   if (schedule === null) return null;
   const dueDate = completion.occurrenceDate ?? schedule.dueDate;
   const nextDueDate = getNextDueDate({ ...schedule, dueDate, completedDate: completion.localDate });
-  const isLaterOccurrenceSkipped = (task.skippedOccurrenceDate ?? dueDate) > dueDate;
-  return isLaterOccurrenceSkipped ? getLaterDate(nextDueDate, schedule.dueDate) : nextDueDate;
+  if (!isLaterOccurrenceSkipped(task, completion)) return nextDueDate;
+  return getLaterDate(nextDueDate, schedule.dueDate);
 }
 
 function isOccurrenceCompleted(task: Task, completion: Completion): boolean {
-  const occurrenceDate = getOccurrenceDate(task, completion);
-  if (occurrenceDate === null) return task.completionId !== null;
-  if (task.completedOccurrenceDate === null) return false;
-  if (occurrenceDate !== task.nextDueAt) return occurrenceDate <= task.completedOccurrenceDate;
+  if (task.completionId === null) return false;
+  const { occurrenceDate } = completion;
+  const schedule = getSchedule(task);
+  // A task that is one-off, or was on the member's screen, has one occurrence.
+  if (schedule === null || occurrenceDate === null) return true;
+  if (occurrenceDate !== schedule.dueDate && occurrenceDate !== task.skippedOccurrenceDate) {
+    // A completion from before the repeat rule was added counts as the first occurrence.
+    return occurrenceDate <= (task.completedOccurrenceDate ?? schedule.anchorDate);
+  }
   // An after-done task that is done early can come due again on the same date.
   return (
     occurrenceDate === task.completedOccurrenceDate &&
@@ -86,6 +96,18 @@ function getCompletionChange(
   };
 }
 
+/** Ends the skip and the postponement of `task`, unless they belong to a later occurrence. */
+function getReschedulingFields(task: Task, completion: Completion): Partial<Task> {
+  const isDueDateKept =
+    getOccurrenceDate(task, completion) !== task.nextDueAt &&
+    getFollowingDueDate(task, completion) === task.nextDueAt;
+  const isSkipKept = isDueDateKept && isLaterOccurrenceSkipped(task, completion);
+  return {
+    postponedUntil: isDueDateKept ? task.postponedUntil : null,
+    skippedOccurrenceDate: isSkipKept ? task.skippedOccurrenceDate : null,
+  };
+}
+
 export function getCompleteChange(
   task: Task,
   completion: Completion,
@@ -99,8 +121,8 @@ export function getCompleteChange(
   if (!isOccurrenceCompleted(task, completion)) {
     return {
       ...change,
-      fields: { ...change.fields, postponedUntil: null, skippedOccurrenceDate: null },
-      eventFields: { previous: { ...snapshot, nextDueAt: getOccurrenceDate(task, completion) } },
+      fields: { ...change.fields, ...getReschedulingFields(task, completion) },
+      eventFields: { previous: snapshot },
     };
   }
 

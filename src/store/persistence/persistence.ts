@@ -7,7 +7,13 @@ import { replayQueue } from '../replay';
 import { getListId } from '../session';
 import { readCache, writeCache, type StoredCache } from './cacheStorage';
 import { readQueue, writeQueue, type StoredQueue } from './queueStorage';
-import { deserializeValue, readText, serializeValue, type StorageServices } from './storedValue';
+import {
+  deserializeValue,
+  readText,
+  reportUnreadableValue,
+  serializeValue,
+  type StorageServices,
+} from './storedValue';
 
 export const PREFERENCES_KEY = 'eitherway/preferences';
 
@@ -16,6 +22,8 @@ export interface Persistence {
   hydrateStores(): Promise<void>;
   /** Resolves when every change so far is written, or has failed and set `isStorageFull`. */
   waitForWrites(): Promise<void>;
+  /** Repeats the writes that have failed. */
+  retryWrites(): void;
 }
 
 interface Snapshot {
@@ -41,6 +49,13 @@ function writePart(
     case 'preferences':
       return services.storage.multiSet([[PREFERENCES_KEY, serializeValue(next.preferences)]]);
   }
+}
+
+async function readPreferences(services: StorageServices): Promise<Preferences> {
+  const text = await readText(services, PREFERENCES_KEY);
+  const preferences = deserializeValue(text, preferencesSchema);
+  if (text !== null && preferences === null) reportUnreadableValue(services, PREFERENCES_KEY);
+  return preferences ?? DEFAULT_PREFERENCES;
 }
 
 export function createPersistence(
@@ -80,26 +95,28 @@ export function createPersistence(
     if (isStorageFull !== listStore.getState().isStorageFull) listStore.setState({ isStorageFull });
   }
 
+  function enqueueWrite(): void {
+    lastWrite = lastWrite.then(writeChanges);
+  }
+
   function scheduleWrite(): void {
     const snapshot = takeSnapshot();
     if (WRITE_ORDER.every((part) => shallow(scheduledSnapshot[part], snapshot[part]))) return;
     scheduledSnapshot = snapshot;
-    lastWrite = lastWrite.then(writeChanges);
+    enqueueWrite();
   }
 
   async function hydrateStores(): Promise<void> {
-    const [storedQueue, preferencesText] = await Promise.all([
+    const [storedQueue, preferences] = await Promise.all([
       readQueue(services),
-      readText(services, PREFERENCES_KEY),
+      readPreferences(services),
     ]);
     const cache = await readCache(services, getListId(storedQueue.session));
     const isLoadingList = storedQueue.session.member !== null && cache.cursors === null;
     listStore.setState((state) =>
       replayQueue({ ...state, ...storedQueue, ...cache, isLoadingList }),
     );
-    preferencesStore.setState(
-      deserializeValue(preferencesText, preferencesSchema) ?? DEFAULT_PREFERENCES,
-    );
+    preferencesStore.setState(preferences);
 
     storedSnapshot = takeSnapshot();
     scheduledSnapshot = storedSnapshot;
@@ -107,5 +124,5 @@ export function createPersistence(
     preferencesStore.subscribe(scheduleWrite);
   }
 
-  return { hydrateStores, waitForWrites: () => lastWrite };
+  return { hydrateStores, waitForWrites: () => lastWrite, retryWrites: enqueueWrite };
 }
