@@ -4,6 +4,7 @@ import {
   HttpsError,
   onCall,
   type CallableFunction,
+  type CallableOptions,
   type FunctionsErrorCode,
   type Request,
 } from 'firebase-functions/https';
@@ -20,14 +21,10 @@ export interface CallableDependencies {
   getClientAddress: (request: Request) => string;
 }
 
-export interface PublicCaller {
-  /** The Auth uid, which is also the member id. Null if the caller is signed out. */
-  userId: string | null;
-  clientAddress: string;
-}
-
-export interface Caller extends PublicCaller {
+export interface Caller {
+  /** The Auth uid, which is also the member id. */
   userId: string;
+  clientAddress: string;
 }
 
 export type Callable<Result> = CallableFunction<unknown, Promise<Result>>;
@@ -68,30 +65,20 @@ function parseRequest<Data>(requestSchema: z.ZodType<Data>, data: unknown): Data
   throw new ServerError({ code: 'invalidRequest' }, `Request has invalid ${fields}`);
 }
 
-/** Defines a callable function that also serves signed-out callers. `handler` throws ServerErrors. */
-export function definePublicCallable<Data, Result>(
+/** Defines a callable function for signed-in callers. `handler` refuses by throwing a ServerError. */
+export function defineCallable<Data, Result>(
   { getClientAddress }: Pick<CallableDependencies, 'getClientAddress'>,
   requestSchema: z.ZodType<Data>,
-  handler: (request: Data, caller: PublicCaller) => Promise<Result>,
+  handler: (request: Data, caller: Caller) => Promise<Result>,
+  options: CallableOptions<unknown> = {},
 ): Callable<Result> {
-  return onCall<unknown, Promise<Result>>(async ({ auth, data, rawRequest }) => {
+  return onCall<unknown, Promise<Result>>(options, async ({ auth, data, rawRequest }) => {
     try {
-      const caller = { userId: auth?.uid ?? null, clientAddress: getClientAddress(rawRequest) };
+      if (!auth) throw new ServerError({ code: 'unauthenticated' }, 'Caller is signed out');
+      const caller = { userId: auth.uid, clientAddress: getClientAddress(rawRequest) };
       return await handler(parseRequest(requestSchema, data), caller);
     } catch (error) {
       throw toHttpsError(error);
     }
-  });
-}
-
-/** Like `definePublicCallable`, but refuses a signed-out caller as `unauthenticated`. */
-export function defineCallable<Data, Result>(
-  dependencies: Pick<CallableDependencies, 'getClientAddress'>,
-  requestSchema: z.ZodType<Data>,
-  handler: (request: Data, caller: Caller) => Promise<Result>,
-): Callable<Result> {
-  return definePublicCallable(dependencies, requestSchema, (request, { userId, clientAddress }) => {
-    if (userId === null) throw new ServerError({ code: 'unauthenticated' }, 'Caller is signed out');
-    return handler(request, { userId, clientAddress });
   });
 }

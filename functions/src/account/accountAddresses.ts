@@ -3,18 +3,10 @@ import { randomUUID } from 'node:crypto';
 import type { Auth, UserRecord } from 'firebase-admin/auth';
 
 import { ServerError } from '../../../src/domain/serverError';
-import { readAuthUser } from '../membership/ensureMembership';
+import { isSavedAccount, readAuthUser } from '../membership/ensureMembership';
 
 // The client SDK lets a user put any address on their own Auth record, unverified. So an address
 // belongs to an account only while `emailVerified` is true, which no client can set.
-
-const PROVIDER_IDS = ['apple.com', 'google.com'];
-
-export function isSavedAccount(user: UserRecord): boolean {
-  return (
-    user.emailVerified || user.providerData.some((info) => PROVIDER_IDS.includes(info.providerId))
-  );
-}
 
 export async function findUser(
   auth: Auth,

@@ -1,7 +1,8 @@
 import type { DeleteAccountRequest } from '../../../src/domain/accountRequests';
 import type { CallableDependencies } from '../callable';
+import { isSavedAccount } from '../membership/ensureMembership';
 import { deleteMember } from '../membership/memberRemoval';
-import { findUser, isSavedAccount } from './accountAddresses';
+import { findUser } from './accountAddresses';
 import { getEmailCodeReference } from './emailCodes';
 
 /** Deletes the member's data and then the Auth user, who can therefore repeat a failed request. */

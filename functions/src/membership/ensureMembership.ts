@@ -7,6 +7,15 @@ import { getMemberReference } from '../references';
 import { createSoloList, findMember } from './memberDocuments';
 import { runInTransaction } from './transactionContext';
 
+const PROVIDER_IDS = ['apple.com', 'google.com'];
+
+/** An unverified address does not count: any client can put one on its own Auth user. */
+export function isSavedAccount(user: UserRecord): boolean {
+  return (
+    user.emailVerified || user.providerData.some((info) => PROVIDER_IDS.includes(info.providerId))
+  );
+}
+
 /** An ID token stays valid for up to an hour after its user is deleted, so this asks Auth. */
 export async function readAuthUser(auth: Auth, userId: string): Promise<UserRecord> {
   try {
@@ -20,8 +29,7 @@ export async function readAuthUser(auth: Auth, userId: string): Promise<UserReco
 
 /** The partner can read `accountId`, so it is the uid and not an address or a provider's id. */
 function getAccountId(user: UserRecord): string | null {
-  const isSaved = user.emailVerified || user.providerData.length > 0;
-  return isSaved ? user.uid : null;
+  return isSavedAccount(user) ? user.uid : null;
 }
 
 /** Returns the member of `userId`, created with a solo list if needed, with a current `accountId`. */
