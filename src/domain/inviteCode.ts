@@ -24,17 +24,42 @@ export function extractInviteCode(text: string): string {
   return (match?.[1] ?? normalizedText).replace(SEPARATORS, '');
 }
 
-/** Validates a typed or pasted code. The first issue names the cause. */
-export const inviteCodeInputSchema = z
+/** What the six boxes of the code field can hold. */
+const displayableCodeSchema = z
   .string()
   .overwrite(extractInviteCode)
   .max(INVITE_CODE_LENGTH, `A code has only ${INVITE_CODE_LENGTH} characters.`)
-  .regex(/^[A-Z0-9]*$/, 'A code has only the letters A to Z and digits.')
-  .refine(
-    (code) => [...code].every((character) => INVITE_CODE_ALPHABET.includes(character)),
-    'Codes never contain O, I, 0 or 1. Check it again.',
-  )
-  .min(INVITE_CODE_LENGTH, `Enter all ${INVITE_CODE_LENGTH} characters of the code.`);
+  .regex(/^[A-Z0-9]*$/, 'A code has only the letters A to Z and digits.');
+
+const partialCodeSchema = displayableCodeSchema.refine(
+  (code) => [...code].every((character) => INVITE_CODE_ALPHABET.includes(character)),
+  'Codes never have the letters O or I, or the digits 0 or 1.',
+);
+
+/** Validates a typed or pasted code. The first issue names the cause. */
+export const inviteCodeInputSchema = partialCodeSchema.min(
+  INVITE_CODE_LENGTH,
+  `Enter all ${INVITE_CODE_LENGTH} characters of the code.`,
+);
+
+export interface CodeDraft {
+  /** Null if the field cannot hold the text, and keeps its value. */
+  code: string | null;
+  error: string | null;
+}
+
+/** Validates the code field's `text` during typing, when a short code is not yet an error. */
+export function parseCodeDraft(text: string): CodeDraft {
+  return {
+    code: displayableCodeSchema.safeParse(text).data ?? null,
+    error: partialCodeSchema.safeParse(text).error?.issues[0]?.message ?? null,
+  };
+}
+
+/** Returns "K, 7, M, Q, 4, X", which a screen reader speaks one character at a time. */
+export function spellInviteCode(code: string): string {
+  return [...code].join(', ');
+}
 
 /** Returns the text that Share link sends. `extractInviteCode` reads the code from either line. */
 export function formatInviteMessage(linkOrigin: string, code: string): string {

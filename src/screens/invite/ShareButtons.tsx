@@ -1,0 +1,58 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { InlineError } from '../../components/InlineError';
+import { formatInviteMessage } from '../../domain/inviteCode';
+import { SECOND_MS } from '../../domain/time';
+import { useFeedback, useServices } from '../../hooks/useApp';
+
+export const COPIED_DURATION_MS = 4 * SECOND_MS;
+
+export function ShareButtons({ code }: { code: string }): ReactElement {
+  const { config, crashReporter, sharing } = useServices();
+  const feedback = useFeedback();
+  const [status, setStatus] = useState<'idle' | 'copied' | 'failed'>('idle');
+  const isCopied = status === 'copied';
+
+  useEffect(() => {
+    if (!isCopied) return;
+    const timer = setTimeout(() => setStatus('idle'), COPIED_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isCopied]);
+
+  function showFailure(error: unknown): void {
+    crashReporter.reportError(error);
+    setStatus('failed');
+  }
+
+  function showCopied(): void {
+    setStatus('copied');
+    feedback.announceText('Code copied');
+  }
+
+  function shareLink(): void {
+    setStatus('idle');
+    sharing.shareText(formatInviteMessage(config.linkOrigin, code)).catch(showFailure);
+  }
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-2">
+        <Button label="Share link" icon="ios-share" onPress={shareLink} className="grow-[8]" />
+        <Button
+          label={isCopied ? 'Copied' : 'Copy'}
+          accessibilityLabel={isCopied ? 'Copied' : 'Copy code'}
+          icon={isCopied ? 'check' : 'content-copy'}
+          variant="tonal"
+          onPress={() => void sharing.copyText(code).then(showCopied, showFailure)}
+          className="min-w-[116px] grow"
+        />
+      </View>
+      <InlineError
+        message={status === 'failed' ? 'That didn’t work. Read out the code instead.' : null}
+        className="mt-2.5"
+      />
+    </>
+  );
+}

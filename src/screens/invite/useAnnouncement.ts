@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+
+import { useFeedback } from '../../hooks/useApp';
+
+/** Speaks `text` through the screen reader when it appears or changes. */
+export function useAnnouncement(text: string): void {
+  const feedback = useFeedback();
+  useEffect(() => feedback.announceText(text), [feedback, text]);
+}
