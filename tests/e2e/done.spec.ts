@@ -1,0 +1,82 @@
+import { expect } from '@playwright/test';
+
+import { addSampleHistory } from '../../dev/sampleData/sampleList';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/time';
+import { getButton, pairDevices } from '../support/pairing';
+import { addTask, completeTask, getTaskRow, openTab, seedList, test } from '../support/preview';
+
+test('Untick reopens a task that the partner completed', async ({ openDevice }) => {
+  const [mayaPage, samPage] = await Promise.all([openDevice(), openDevice()]);
+  await pairDevices(mayaPage, samPage);
+  await addTask(mayaPage, 'Buy milk');
+  await completeTask(samPage, 'Buy milk');
+  await expect(getTaskRow(samPage, 'Buy milk')).toBeHidden();
+  await openTab(mayaPage, 'Done');
+  await expect(mayaPage.getByLabel('Buy milk, done by Sam')).toBeVisible();
+
+  await getButton(mayaPage, 'Untick Buy milk').click();
+
+  await expect(mayaPage.getByText('Nothing finished yet.')).toBeVisible();
+  await expect(getTaskRow(samPage, 'Buy milk')).toBeVisible();
+});
+
+test('a double tap unticks one task', async ({ openDevice }) => {
+  const page = await openDevice();
+  await seedList(page, {
+    buildList(builder) {
+      for (const title of ['Mop', 'Dust', 'Buy milk']) {
+        builder.completeTask(builder.addTask(title, { ageMs: MINUTE_MS }), { ageMs: MINUTE_MS });
+      }
+    },
+  });
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('/done');
+
+  await getButton(page, 'Untick Buy milk').dblclick({ delay: 60 });
+
+  await expect(page.getByLabel('Buy milk, done by')).toBeHidden();
+  await expect(page.getByRole('img', { name: '2 tasks done together' })).toBeVisible();
+});
+
+test('a link scrolls to an old completion', async ({ openDevice }) => {
+  const page = await openDevice();
+  let taskId = '';
+  await seedList(page, {
+    buildList(builder) {
+      addSampleHistory(builder);
+      taskId = builder.addTask('Paint the fence', { ageMs: 20 * DAY_MS });
+      builder.completeTask(taskId, { ageMs: 20 * DAY_MS });
+    },
+  });
+
+  await page.goto(`/done?taskId=${taskId}`);
+
+  await expect(page.getByLabel('Paint the fence, done by you')).toBeInViewport();
+});
+
+for (const reducedMotion of ['no-preference', 'reduce'] as const) {
+  test(`the first entry of a day leaves the header in view (${reducedMotion})`, async ({
+    openDevice,
+  }) => {
+    const page = await openDevice();
+    await seedList(page, {
+      buildList(builder) {
+        builder.addTask('Buy milk');
+        for (let index = 0; index < 15; index++) {
+          const taskId = builder.addTask(`Task ${index}`, { ageMs: DAY_MS });
+          builder.completeTask(taskId, { ageMs: DAY_MS });
+        }
+      },
+    });
+    await page.emulateMedia({ reducedMotion });
+    await page.goto('/done');
+    await expect(page.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
+
+    await openTab(page, 'List');
+    await completeTask(page, 'Buy milk');
+    await openTab(page, 'Done');
+
+    await expect(page.getByLabel('Buy milk, done by you')).toBeVisible();
+    await expect(page.getByText('The last 30 days')).toBeInViewport();
+  });
+}
