@@ -39,6 +39,8 @@ export const test = baseTest.extend<{ openDevice: OpenDevice }>({
           consoleProblems.push(message.text());
       });
       await emulateSafeAreaInsets(page);
+      // Against `npm run dev`, a saved file would otherwise reload the page in mid-test.
+      await page.routeWebSocket(/\/(hot|message)$/, () => {});
       if (startTime) await page.clock.setSystemTime(startTime);
       if (preferences) {
         const entry = [PREFERENCES_KEY, serializeValue(preferences)] as const;

@@ -22,6 +22,9 @@ const CONTENT = {
 
 /** The header, the add field, the tab bar and this message take about this much of the window. */
 const OCCUPIED_HEIGHT_PX = 640;
+/** With less free height than this, the mark shrinks so that the link below stays in view. */
+const MIN_FREE_HEIGHT_PX = 80;
+const COMPACT_MARK_WIDTH_PX = 54;
 
 interface EmptyListProps {
   isFiltered: boolean;
@@ -47,10 +50,15 @@ export function EmptyList({ isFiltered, onClearFilter, ref }: EmptyListProps): R
   if (reason === 'loading') return <ListSkeleton />;
 
   const { title, message } = CONTENT[reason];
+  const markWidth = freeHeight < MIN_FREE_HEIGHT_PX ? COMPACT_MARK_WIDTH_PX : undefined;
   return (
     <View className="items-center" style={{ paddingTop: freeHeight / 2, gap: freeHeight / 4 }}>
       <View ref={ref} accessible aria-label={`${title} ${message}`} className="self-stretch pb-2">
-        <EmptyState illustration={<BrandMark />} title={title} message={message} />
+        <EmptyState
+          illustration={<BrandMark width={markWidth} />}
+          title={title}
+          message={message}
+        />
       </View>
       {reason === 'noMatch' && (
         <Button label="Show everything" variant="tonal" size="compact" onPress={onClearFilter} />
