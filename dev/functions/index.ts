@@ -19,4 +19,10 @@ export = createFunctions({
   notifier: createFakeNotifier(getFirestore(app)),
   notifierSecrets: [],
   ...devEmailServices,
+  getLinkSettings: () => ({
+    appleTeamId: 'DEVTEAM000',
+    appStoreId: '0',
+    androidCertificateFingerprint: '00',
+    supportAddress: 'support@eitherway.example',
+  }),
 });

@@ -5,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createProductionEmailServices } from './account/productionEmailServices';
 import { getCloudRunClientAddress } from './clientAddress';
 import { createFunctions } from './createFunctions';
+import { createProductionLinkDependencies } from './links/linkSettings';
 import { createProductionNotifier } from './notifications/productionNotifier';
 
 const app = initializeApp();
@@ -15,5 +16,6 @@ export = createFunctions({
   getNowMs: Date.now,
   getClientAddress: getCloudRunClientAddress,
   ...createProductionNotifier(app),
+  ...createProductionLinkDependencies(),
   ...createProductionEmailServices(),
 });

@@ -4,16 +4,14 @@ import { App, createAppDependencies } from '../../App';
 import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
 import { updateSession } from '../../src/store/sessionTransitions';
 import { createClient, type Client } from '../../src/sync/client';
+import { LIST_ID, MEMBER_ID, NOW_MS, PARTNER_ID } from './factories';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import { createFakeServer, type FakeServer } from './fakeServer';
 import { createFakeServices } from './fakeServices';
 
-/** Wednesday 13 January 2027, 9:41 UTC. Importing this module installs fake timers set to it. */
-export const NOW_MS = Date.UTC(2027, 0, 13, 9, 41);
-export const LIST_ID = 'list';
-export const MEMBER_ID = 'maya';
-export const PARTNER_ID = 'sam';
+export { LIST_ID, MEMBER_ID, NOW_MS, PARTNER_ID };
 
+// Importing this module installs fake timers for each test of the file.
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 afterEach(() => jest.clearAllTimers());
 
