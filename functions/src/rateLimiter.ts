@@ -33,7 +33,7 @@ interface Counter {
   attempts: z.infer<typeof attemptsSchema>;
 }
 
-function getCounterReference(firestore: Firestore, limit: RateLimit): DocumentReference {
+export function getCounterReference(firestore: Firestore, limit: RateLimit): DocumentReference {
   const hash = createHash('sha256').update(`${limit.windowMs}:${limit.key}`).digest('hex');
   return firestore.collection('rateLimits').doc(hash);
 }

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 const CODE_LABEL_PREFIX = 'Your code: ';
 
-export function getButton(page: Page, name: string) {
+export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
