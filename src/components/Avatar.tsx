@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ActorRole } from '../domain/assignee';
+import { getInitial } from '../domain/memberLabel';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -22,11 +23,6 @@ interface AvatarProps {
   name: string;
   member: ActorRole;
   size?: keyof typeof DIMENSIONS;
-}
-
-/** Returns the first code point of `name` in upper case, so a surrogate pair stays whole. */
-export function getInitial(name: string): string {
-  return Array.from(name.trim().toUpperCase())[0] ?? '';
 }
 
 /** Decorative: the text beside it names the member. */

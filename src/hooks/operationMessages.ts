@@ -1,4 +1,3 @@
-import type { AssigneeRole } from '../domain/assignee';
 import { formatRelativeDatePhrase } from '../domain/dateLabel';
 import { formatCount } from '../domain/pluralize';
 import { getEffectiveDueDate } from '../domain/task';
@@ -12,12 +11,6 @@ export function quoteTitle(title: string): string {
   const characters = Array.from(title);
   if (characters.length <= MAX_QUOTED_TITLE_LENGTH) return `“${title}”`;
   return `“${characters.slice(0, MAX_QUOTED_TITLE_LENGTH).join('').trimEnd()}…”`;
-}
-
-/** Returns the object of "assigned to": "you", the partner's name or "either of you". */
-export function describeAssignee(assignee: AssigneeRole, partnerName: string | null): string {
-  if (assignee === 'me') return 'you';
-  return assignee === 'partner' && partnerName !== null ? partnerName : 'either of you';
 }
 
 /** Returns "Completed “Buy milk”", followed for a recurring task by the date of its return. */

@@ -1,16 +1,11 @@
 import { useMemo } from 'react';
 
 import type { AssigneeRole } from '../domain/assignee';
+import { describeAssignee } from '../domain/memberLabel';
 import type { Task } from '../domain/task';
 import type { LocalDate } from '../domain/time';
 import type { AppliedOperation } from '../store/taskCommands';
-import {
-  describeAssignee,
-  describeDeletions,
-  describeResult,
-  describeUndo,
-  quoteTitle,
-} from './operationMessages';
+import { describeDeletions, describeResult, describeUndo, quoteTitle } from './operationMessages';
 import { useClient, useFeedbackStore, useServices, type AppDependencies } from './useApp';
 
 /** The task commands with their haptics, snackbars and announcements. `task` is the one on screen. */

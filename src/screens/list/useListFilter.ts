@@ -1,8 +1,9 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import type { AssigneeRole } from '../../domain/assignee';
+import { describeAssignee } from '../../domain/memberLabel';
 import { formatCount } from '../../domain/pluralize';
-import { describeAssignee, quoteTitle } from '../../hooks/operationMessages';
+import { quoteTitle } from '../../hooks/operationMessages';
 import { useClient, useFeedback } from '../../hooks/useApp';
 import { usePartnerName } from '../../hooks/useMembers';
 import { useTaskActions, type TaskActions } from '../../hooks/useTaskActions';

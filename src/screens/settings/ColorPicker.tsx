@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getInitial } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { getInitial } from '../../domain/memberLabel';
 import { MEMBER_COLORS } from '../../theme/colors';
 import { SIZES } from '../../theme/scales';
 import { useTheme } from '../../theme/useTheme';

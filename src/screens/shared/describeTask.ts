@@ -1,10 +1,10 @@
 import type { AssigneeRole } from '../../domain/assignee';
 import { formatRelativeDate } from '../../domain/dateLabel';
+import { describeAssignee } from '../../domain/memberLabel';
 import { getOverdueDate } from '../../domain/recurrence';
 import { describeRepeatRule } from '../../domain/repeatLabel';
 import { getRepeatRule, type Task } from '../../domain/task';
 import type { LocalDate } from '../../domain/time';
-import { describeAssignee } from '../../hooks/operationMessages';
 
 interface DescriptionContext {
   assignee: AssigneeRole;
