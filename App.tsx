@@ -8,22 +8,24 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './src/components/ErrorBoundary';
-import { AppContext, usePreferences, type AppDependencies } from './src/hooks/useApp';
+import { AppContext, useClient, usePreferences, type AppDependencies } from './src/hooks/useApp';
 import { useLaunch } from './src/hooks/useLaunch';
 import { useScreenReaderSettings } from './src/hooks/useScreenReaderSettings';
 import { useSnackbarTimeouts } from './src/hooks/useSnackbarTimeouts';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { Announcer } from './src/screens/shared/Announcer';
+import { WidgetConfigurationRoot } from './src/screens/widgetConfiguration/WidgetConfigurationRoot';
 import type { Services } from './src/services/services';
 import { createFeedbackStore } from './src/store/feedbackStore';
 import { createClient } from './src/sync/client';
 import { createNotificationController } from './src/sync/notificationController';
 import { SystemAppearance } from './src/theme/SystemAppearance';
 import { ThemeProvider } from './src/theme/ThemeProvider';
+import { registerWidget } from './src/widget/registerWidget';
 
 /** Draws nothing under the splash screen until the stored theme is known. */
 function AppContent(): ReactElement | null {
-  const isLaunched = useLaunch();
+  const isLaunched = useLaunch(useClient().start);
   const preferences = usePreferences();
   useScreenReaderSettings();
   useSnackbarTimeouts();
@@ -66,7 +68,7 @@ export function createAppDependencies(services: Services): AppDependencies {
 
 export function registerApp(services: Services): void {
   const dependencies = createAppDependencies(services);
-  void dependencies.notifications.start();
+  registerWidget(dependencies, WidgetConfigurationRoot);
   void SplashScreen.preventAutoHideAsync();
   registerRootComponent(() => <App dependencies={dependencies} />);
 }

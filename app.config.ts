@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
+import widgetPluginOptions from './src/widget/pluginOptions.json';
+
 // Extends app.json, which holds the values that dev/app.config.ts shares.
 
 const BUNDLE_ID = 'app.eitherway';
@@ -105,6 +107,7 @@ export default function createAppConfig({ config }: { config: ExpoConfig }): Exp
       ],
       ['expo-notifications', { icon: './assets/notification-icon.png', color: '#4F46E5' }],
       ['expo-navigation-bar', { enforceContrast: false }],
+      ['react-native-android-widget', widgetPluginOptions],
       'expo-localization',
       'expo-web-browser',
       [

@@ -13,6 +13,10 @@ import { getLinkOrigin, LOOPBACK_HOST } from './endpoints';
 import { fakeIdentityProvider } from './fakeIdentityProvider';
 import { loggingCrashReporter } from './loggingCrashReporter';
 import { browserServices } from './preview/browserServices';
+import {
+  registerWidgetConfigurationPreview,
+  WIDGET_CONFIGURATION_PATH,
+} from './preview/widgetConfigurationPreview';
 import { createDevNotificationServices } from './push/devNotificationServices';
 
 const isBrowser = Platform.OS === 'web';
@@ -24,7 +28,10 @@ const connection = connectEmulators({
   persistence: isBrowser ? browserLocalPersistence : createPhonePersistence(),
 });
 
-registerApp({
+const isWidgetPreview = isBrowser && location.pathname === WIDGET_CONFIGURATION_PATH;
+const registerRoot = isWidgetPreview ? registerWidgetConfigurationPreview : registerApp;
+
+registerRoot({
   ...createDeviceServices(),
   ...(isBrowser ? browserServices : {}),
   ...createDevNotificationServices(host),
