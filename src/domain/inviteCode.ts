@@ -61,9 +61,9 @@ export function spellInviteCode(code: string): string {
   return [...code].join(', ');
 }
 
-/** Returns the text that Share link sends. `extractInviteCode` reads the code from either line. */
+/** Returns the text that Share link sends. The link is last, so that no text can run into it. */
 export function formatInviteMessage(linkOrigin: string, code: string): string {
-  return `Join my list on Eitherway: ${linkOrigin}/join/${code}\n\nOr open the app and enter the code ${code}`;
+  return `Join my list on Eitherway with the code ${code}, or open ${linkOrigin}/join/${code}`;
 }
 
 /** Returns "Expires in 47 hours" or, in the last hour, "Expires in 5 minutes". */
