@@ -1,4 +1,3 @@
-import type { Member } from '../domain/member';
 import type {
   CreateInviteRequest,
   Invite,
@@ -9,8 +8,6 @@ import type {
 import { getServerErrorCode, ServerError } from '../domain/serverError';
 import { SECOND_MS } from '../domain/time';
 import type { SyncServices } from '../services/services';
-import type { ListState } from '../store/listState';
-import { replayQueue } from '../store/replay';
 import { receiveMember } from '../store/sessionTransitions';
 import { selectHasLostCredentials } from '../store/syncSelectors';
 import { selectOpenTasks } from '../store/taskSelectors';
@@ -40,11 +37,6 @@ async function pushLocalChanges({ listStore, sync }: Client): Promise<void> {
   if (!isSynced) throw new ServerError({ code: 'unreachable' }, 'Local changes were not pushed');
 }
 
-/** Like `receiveMember`, for a new list that has the old one's tasks under the same ids. */
-function receiveMemberKeepingQueue(state: ListState, member: Member): ListState {
-  return replayQueue({ ...receiveMember(state, member), queue: state.queue });
-}
-
 export async function fetchInvite(
   { client, services }: MembershipContext,
   request: CreateInviteRequest,
@@ -69,11 +61,10 @@ export async function joinList(
   await client.sync.runWhileStopped(async () => {
     const member = await services.membershipApi.joinList(request);
     // The queue still holds what the server refused, and what was queued during the request.
-    client.listStore.setState((state) =>
-      request.mergeStrategy === 'discard'
-        ? receiveMember({ ...state, queue: [] }, member)
-        : receiveMemberKeepingQueue(state, member),
-    );
+    client.listStore.setState((state) => {
+      const queue = request.mergeStrategy === 'discard' ? [] : state.queue;
+      return receiveMember({ ...state, queue }, member);
+    });
   });
 }
 
@@ -101,10 +92,6 @@ export async function leaveList(
   await pushLocalChanges(client);
   await client.sync.runWhileStopped(async () => {
     const member = await services.membershipApi.leaveList(request);
-    client.listStore.setState((state) =>
-      request.shouldCopyTasks
-        ? receiveMemberKeepingQueue(state, member)
-        : receiveMember(state, member),
-    );
+    client.listStore.setState((state) => receiveMember(state, member));
   });
 }
