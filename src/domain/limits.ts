@@ -7,5 +7,5 @@ export const MAX_REPEAT_INTERVAL = 99;
 export const MAX_OPEN_TASK_COUNT = 1000;
 export const MAX_PASTED_LINE_COUNT = 100;
 
-/** The number of days of completions that Done lists and the device caches. */
+/** The number of days of completions that Done lists. */
 export const HISTORY_DAY_COUNT = 30;

@@ -6,7 +6,9 @@ import type { ListRecords } from '../services/server';
 import type { Cursors, ListState } from './listState';
 import { replayQueue, replayTasks } from './replay';
 
-export const HISTORY_MS = HISTORY_DAY_COUNT * DAY_MS;
+/** Keeps Done complete when this device's clock and the partner's are each up to a day ahead. */
+const CLOCK_SKEW_MARGIN_MS = 2 * DAY_MS;
+export const HISTORY_MS = HISTORY_DAY_COUNT * DAY_MS + CLOCK_SKEW_MARGIN_MS;
 
 /** Returns `records` itself if there is nothing to add, so that selectors and storage skip it. */
 function addRecords<Value extends { id: string }>(
@@ -108,7 +110,7 @@ export function removeConfirmedTask(state: ListState, taskId: string): ListState
   return replayTasks({ ...state, confirmedTasks }, [taskId]);
 }
 
-/** Removes the events and closed tasks that are older than the history that Done lists. */
+/** Removes the events and closed tasks that are older than `HISTORY_MS`. */
 export function evictHistory(state: ListState, nowMs: number): ListState {
   const cutoffMs = nowMs - HISTORY_MS;
   const queuedTaskIds = new Set(state.queue.map((entry) => entry.op.taskId));

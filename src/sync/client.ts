@@ -34,7 +34,13 @@ export function createClient(services: SyncServices): Client {
   const preferencesStore = createPreferencesStore();
   const persistence = createPersistence(listStore, preferencesStore, services);
   const unsentOperations = new WeakSet<Operation>();
-  const sync = createSyncEngine({ store: listStore, services, persistence, unsentOperations });
+  const sync = createSyncEngine({
+    store: listStore,
+    services,
+    persistence,
+    unsentOperations,
+    reportedFailures: new Set(),
+  });
   let hydration: Promise<void> | null = null;
   let isStarted = false;
   let unwatchCalendar: Unsubscribe | null = null;

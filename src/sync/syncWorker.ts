@@ -10,6 +10,8 @@ export interface SyncContext {
   persistence: Persistence;
   /** The operations that no commit has been started for. Undo may drop only these. */
   unsentOperations: WeakSet<Operation>;
+  /** The text of each error that `recordFailure` has reported since launch. */
+  reportedFailures: Set<string>;
 }
 
 /** One background activity of the sync engine. After `stop` it no longer touches the store. */
@@ -24,10 +26,13 @@ export function setServerReachable({ store }: SyncContext, isServerReachable: bo
     store.setState({ isServerReachable });
 }
 
-/** Shows the offline indicator for an unreachable server, and reports an unexpected `error`. */
+/** Shows the offline indicator for an unreachable server, and reports an unexpected `error` once. */
 export function recordFailure(context: SyncContext, error: unknown): void {
   const code = getServerErrorCode(error);
   if (code === 'unreachable') setServerReachable(context, false);
   // After `notMember`, the member listener delivers the new list.
-  else if (code !== 'notMember') context.services.crashReporter.reportError(error);
+  const isExpected = code === 'unreachable' || code === 'notMember';
+  if (isExpected || context.reportedFailures.has(String(error))) return;
+  context.reportedFailures.add(String(error));
+  context.services.crashReporter.reportError(error);
 }

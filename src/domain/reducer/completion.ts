@@ -23,7 +23,12 @@ function getCompletionSnapshot(task: Task): CompletionSnapshot {
 
 /** The partner may have added or removed the repeat rule since `completion` was queued. */
 function getOccurrenceDate(task: Task, completion: Completion): LocalDate | null {
-  return isRecurring(task) ? (completion.occurrenceDate ?? task.nextDueAt) : null;
+  const schedule = getSchedule(task);
+  if (schedule === null) return null;
+  if (completion.occurrenceDate !== null) return completion.occurrenceDate;
+  // The one-off task has become the first occurrence, which is never later than the anchor.
+  const knownDate = task.completedOccurrenceDate ?? task.skippedOccurrenceDate ?? schedule.dueDate;
+  return knownDate < schedule.anchorDate ? knownDate : schedule.anchorDate;
 }
 
 function isLaterOccurrenceSkipped(task: Task, { occurrenceDate }: Completion): boolean {
@@ -34,8 +39,8 @@ function isLaterOccurrenceSkipped(task: Task, { occurrenceDate }: Completion): b
 /** Returns the due date that follows `completion`, or null for a one-off task. */
 function getFollowingDueDate(task: Task, completion: Completion): LocalDate | null {
   const schedule = getSchedule(task);
-  if (schedule === null) return null;
-  const dueDate = completion.occurrenceDate ?? schedule.dueDate;
+  const dueDate = getOccurrenceDate(task, completion);
+  if (schedule === null || dueDate === null) return null;
   const nextDueDate = getNextDueDate({ ...schedule, dueDate, completedDate: completion.localDate });
   if (!isLaterOccurrenceSkipped(task, completion)) return nextDueDate;
   return getLaterDate(nextDueDate, schedule.dueDate);
