@@ -1,0 +1,116 @@
+import type { Operation } from '../../../src/domain/operation';
+import { DAY_MS, MINUTE_MS } from '../../../src/domain/time';
+import type { AppliedOperation } from '../../../src/store/taskCommands';
+import { NOW_MS } from '../factories';
+import { advanceClock, launchPair, type SyncDevice } from '../syncDevice';
+import type { SimulationSchedule, Step } from './steps';
+import { runTaskAction } from './userActions';
+
+/** Longer than a timeout followed by the longest retry delay. */
+const RECOVERY_DURATION_MS = 7 * MINUTE_MS;
+
+export type SimulationResult = Awaited<ReturnType<typeof runSchedule>>;
+
+function removeFaults({ network, storageFaults, clockSettings }: SyncDevice) {
+  storageFaults.isFull = false;
+  storageFaults.writeCountBeforeCrash = Infinity;
+  clockSettings.skewMs = 0;
+  network.clearFaults();
+  network.pausedListeners.setValue([]);
+  network.setServerReachable(true);
+  network.setConnected(true);
+}
+
+/** Runs `schedule` on two real clients, removes every fault, and lets them recover unaided. */
+export async function runSchedule({ initialTasks, steps }: SimulationSchedule) {
+  jest.clearAllTimers();
+  jest.setSystemTime(NOW_MS);
+  const pair = await launchPair();
+  const devices = [pair.maya, pair.sam];
+  const undoOffers = new Map<SyncDevice, AppliedOperation[]>();
+  /** The operations that a client has reported as stored, through `waitForWrites`. */
+  const savedOperations: Operation[] = [];
+  const undoneIds = new Set<string>();
+  const receivedOperations = new Map<string, Operation>();
+
+  const { commitOperation } = pair.server;
+  pair.server.commitOperation = (scope, operation) => {
+    receivedOperations.set(operation.id, operation);
+    return commitOperation(scope, operation);
+  };
+
+  async function trackSaves(device: SyncDevice) {
+    const { client } = device;
+    const { queue } = device.getState();
+    await client.waitForWrites();
+    if (client !== device.client || !device.isAlive() || device.getState().isStorageFull) return;
+    savedOperations.push(...queue.map((entry) => entry.op));
+  }
+
+  function undoLastAction(device: SyncDevice) {
+    const applied = undoOffers.get(device)?.pop();
+    if (applied === undefined) return;
+    undoneIds.add(applied.operation.id);
+    device.commands.undoOperation(applied);
+  }
+
+  function restartApp(device: SyncDevice) {
+    undoOffers.delete(device);
+    return device.launchApp();
+  }
+
+  function runAction(device: SyncDevice, action: Step['action']) {
+    switch (action.kind) {
+      case 'setConnection':
+        device.network.setServerReachable(action.connection !== 'unreachable');
+        return device.network.setConnected(action.connection !== 'airplaneMode');
+      case 'injectFault':
+        return device.network.injectFault(action.fault);
+      case 'pauseListeners':
+        return device.network.pausedListeners.setValue(action.names);
+      case 'restart':
+        return device.killApp();
+      case 'scheduleCrash':
+        device.storageFaults.writeCountBeforeCrash = action.writeCount;
+        return;
+      case 'setStorageFull':
+        device.storageFaults.isFull = action.isFull;
+        return;
+      case 'enterForeground':
+        return device.enterForeground();
+      case 'advanceDays':
+        return jest.setSystemTime(Date.now() + action.dayCount * DAY_MS);
+      case 'setClockSkew':
+        device.clockSettings.skewMs = action.skewMs;
+        return;
+      case 'add':
+        device.commands.addTasks(action.fieldsList);
+        return;
+      case 'undo':
+        return undoLastAction(device);
+      default: {
+        const applied = runTaskAction(device, action);
+        if (applied) undoOffers.set(device, [...(undoOffers.get(device) ?? []), applied]);
+      }
+    }
+  }
+
+  pair.maya.commands.addTasks(initialTasks);
+  await advanceClock();
+  for (const { deviceName, action, delayMs } of steps) {
+    const device = pair[deviceName];
+    if (!device.isAlive()) await restartApp(device);
+    runAction(device, action);
+    void trackSaves(device);
+    if (delayMs !== null) await advanceClock(delayMs);
+  }
+
+  for (const device of devices) {
+    removeFaults(device);
+    if (!device.isAlive()) await restartApp(device);
+  }
+  await advanceClock(RECOVERY_DURATION_MS);
+
+  const expectedOperations = savedOperations.filter((operation) => !undoneIds.has(operation.id));
+  return { list: pair.list, devices, expectedOperations, receivedOperations };
+}
