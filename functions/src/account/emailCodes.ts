@@ -10,7 +10,7 @@ import {
 } from '../../../src/domain/accountEmailCode';
 import { ServerError, type ServerErrorDetails } from '../../../src/domain/serverError';
 import { timestampSchema } from '../../../src/domain/time';
-import { runInTransaction, type DatabaseDependencies } from '../membership/transactionContext';
+import { runInTransaction, type DatabaseDependencies } from '../transactionContext';
 
 export interface EmailCodeDependencies extends DatabaseDependencies {
   /** Returns the HMAC key. An unkeyed hash of six digits is reversed by trying them all. */

@@ -2,17 +2,23 @@ import { EMAIL_CODE_RESEND_DELAY_MS } from '../../../src/domain/accountEmailCode
 import type { EmailCodeRequest } from '../../../src/domain/accountRequests';
 import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
 import type { Caller } from '../callable';
-import { consumeRateLimits } from '../rateLimiter';
+import { consumeRateLimits, type RateLimit } from '../rateLimiter';
 import { createCodeEmail } from './codeEmail';
 import { createRandomCode, storeCode, type EmailCodeDependencies } from './emailCodes';
 import type { Mailer } from './mailer';
 
-const RECIPIENT_LIMITS = [
-  { maxCount: 1, windowMs: EMAIL_CODE_RESEND_DELAY_MS },
-  { maxCount: 5, windowMs: HOUR_MS },
-  { maxCount: 15, windowMs: DAY_MS },
-];
-const CLIENT_LIMIT = { maxCount: 30, windowMs: HOUR_MS };
+export function getRecipientLimits(email: string): RateLimit[] {
+  const key = `emailCode:recipient:${email}`;
+  return [
+    { key, maxCount: 1, windowMs: EMAIL_CODE_RESEND_DELAY_MS },
+    { key, maxCount: 5, windowMs: HOUR_MS },
+    { key, maxCount: 15, windowMs: DAY_MS },
+  ];
+}
+
+function getClientLimits(clientAddress: string): RateLimit[] {
+  return [{ key: `emailCode:client:${clientAddress}`, maxCount: 30, windowMs: HOUR_MS }];
+}
 
 /** Emails a new code. It never reads Auth, so it cannot reveal whether `email` has an account. */
 export async function requestEmailCode(
@@ -21,13 +27,9 @@ export async function requestEmailCode(
   { email }: EmailCodeRequest,
 ): Promise<void> {
   const code = createRandomCode();
-  const recipientAttempt = await consumeRateLimits(
-    dependencies,
-    RECIPIENT_LIMITS.map((limit) => ({ ...limit, key: `emailCode:recipient:${email}` })),
-  );
+  const recipientAttempt = await consumeRateLimits(dependencies, getRecipientLimits(email));
   try {
-    const clientLimit = { ...CLIENT_LIMIT, key: `emailCode:client:${clientAddress}` };
-    await consumeRateLimits(dependencies, [clientLimit]);
+    await consumeRateLimits(dependencies, getClientLimits(clientAddress));
     await dependencies.mailer.sendEmail(email, createCodeEmail(code));
   } catch (error) {
     await recipientAttempt.refundAttempt();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { InlineError } from '../../components/InlineError';
 import { TextLink } from '../../components/TextLink';
 import type { ServerErrorCode } from '../../domain/serverError';
-import type { ActionFailure } from './useAccountAction';
+import type { ActionFailure } from '../shared/useServerAction';
 
 const RETRYABLE_CODES: ServerErrorCode[] = ['unreachable', 'unknown'];
 

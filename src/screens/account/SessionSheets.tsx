@@ -27,7 +27,7 @@ interface SessionSheetProps {
 export function SignOutSheet({ isVisible, onClose, onFinish }: SessionSheetProps): ReactElement {
   const unsyncedCount = useListState((state) => state.queue.length);
   const confirmation = useConfirmation({
-    label: unsyncedCount > 0 ? 'Sign out anyway' : 'Sign out',
+    label: unsyncedCount > 0 ? 'Sign out anyway' : 'Sign out of this phone',
     variant: unsyncedCount > 0 ? 'danger' : 'primary',
     onClose,
     async runFlow(context) {

@@ -1,9 +1,9 @@
 import type { ButtonProps } from '../../components/Button';
-import type { AccountAction } from './useAccountAction';
+import type { ServerAction } from '../shared/useServerAction';
 
 /** Returns `button` with the progress of the action `name`, and as Retry after its failure. */
 export function createActionButton<Name extends string>(
-  { runningName, failure }: AccountAction<Name>,
+  { runningName, failure }: ServerAction<Name>,
   name: Name,
   button: ButtonProps,
 ): ButtonProps {

@@ -1,7 +1,7 @@
 import type { ButtonProps } from '../../components/Button';
 import type { AccountContext } from '../../sync/accountSession';
+import { useServerAction } from '../shared/useServerAction';
 import { createActionButton } from './createActionButton';
-import { useAccountAction } from './useAccountAction';
 
 interface ConfirmationOptions extends Pick<ButtonProps, 'label' | 'variant'> {
   runFlow: (context: AccountContext) => Promise<void>;
@@ -20,7 +20,7 @@ export function useConfirmation({
   onClose,
   ...button
 }: ConfirmationOptions): Confirmation {
-  const action = useAccountAction<'confirm'>();
+  const action = useServerAction<'confirm'>();
   const confirmButton = { ...button, onPress: () => action.runAction('confirm', runFlow) };
   return {
     actions: [createActionButton(action, 'confirm', confirmButton)],

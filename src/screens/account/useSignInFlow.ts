@@ -13,7 +13,7 @@ import {
   type SignInPrompt,
   type SignInResult,
 } from '../../sync/accountSignIn';
-import { useAccountAction, type AccountAction } from './useAccountAction';
+import { useServerAction, type ServerAction } from '../shared/useServerAction';
 
 export type PromptChoice = MergeStrategy | 'confirm';
 type ActionName = ProviderName | PromptChoice | 'sendCode' | 'submitCode';
@@ -29,7 +29,7 @@ export interface SignInFlowState {
   step: Step;
   sentCode: SentCode | null;
   prompt: SignInPrompt | null;
-  action: AccountAction<ActionName>;
+  action: ServerAction<ActionName>;
   showStep: (step: Step) => void;
   openProvider: (provider: ProviderName) => void;
   sendCode: (email: string) => void;
@@ -41,7 +41,7 @@ export interface SignInFlowState {
 export function useSignInFlow(intent: AccountIntent, onSignedIn: () => void): SignInFlowState {
   const { clock, haptics } = useServices();
   const feedback = useFeedback();
-  const action = useAccountAction<ActionName>();
+  const action = useServerAction<ActionName>();
   const [step, setStep] = useState<Step>('method');
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
   const [prompt, setPrompt] = useState<SignInPrompt | null>(null);
