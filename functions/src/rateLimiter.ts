@@ -1,15 +1,14 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import {
-  FieldValue,
-  type DocumentReference,
-  type Firestore,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import { FieldValue, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { ServerError } from '../../src/domain/serverError';
-import type { CallableDependencies } from './callable';
+import {
+  runInTransaction,
+  type DatabaseDependencies,
+  type TransactionContext,
+} from './transactionContext';
 
 /** Allows `maxCount` attempts under `key` in any span of `windowMs`. */
 export interface RateLimit {
@@ -28,7 +27,6 @@ const attemptsSchema = z.array(z.object({ id: z.string(), at: z.number() })).def
 
 interface Counter {
   limit: RateLimit;
-  reference: DocumentReference;
   /** The attempts inside the window, oldest first. */
   attempts: z.infer<typeof attemptsSchema>;
 }
@@ -38,17 +36,16 @@ export function getCounterReference(firestore: Firestore, limit: RateLimit): Doc
   return firestore.collection('rateLimits').doc(hash);
 }
 
-async function readCounter(
-  transaction: Transaction,
-  reference: DocumentReference,
-  limit: RateLimit,
-  nowMs: number,
-): Promise<Counter> {
-  const snapshot = await transaction.get(reference);
-  const attempts = attemptsSchema
-    .parse(snapshot.get('attempts'))
-    .filter((attempt) => attempt.at > nowMs - limit.windowMs);
-  return { limit, reference, attempts };
+async function readCounters(
+  { firestore, transaction, nowMs }: TransactionContext,
+  limits: RateLimit[],
+): Promise<Counter[]> {
+  const references = limits.map((limit) => getCounterReference(firestore, limit));
+  const snapshots = await transaction.getAll(...references);
+  return limits.map((limit, index) => {
+    const attempts = attemptsSchema.parse(snapshots[index]?.get('attempts'));
+    return { limit, attempts: attempts.filter((attempt) => attempt.at > nowMs - limit.windowMs) };
+  });
 }
 
 /** Returns the time until `counter` accepts an attempt, or 0 if it accepts one now. */
@@ -62,16 +59,13 @@ function getRetryAfterMs({ limit, attempts }: Counter, nowMs: number): number {
  * before the limited work, so that concurrent requests cannot all start under the limit.
  */
 export async function consumeRateLimits(
-  { firestore, getNowMs }: Pick<CallableDependencies, 'firestore' | 'getNowMs'>,
+  dependencies: DatabaseDependencies,
   limits: RateLimit[],
 ): Promise<CountedAttempt> {
-  const attempt = await firestore.runTransaction(async (transaction) => {
-    const nowMs = getNowMs();
-    const counters = await Promise.all(
-      limits.map((limit) =>
-        readCounter(transaction, getCounterReference(firestore, limit), limit, nowMs),
-      ),
-    );
+  const { firestore } = dependencies;
+  const attempt = await runInTransaction(dependencies, async (context) => {
+    const { transaction, nowMs } = context;
+    const counters = await readCounters(context, limits);
     const retryAfterMs = Math.max(...counters.map((counter) => getRetryAfterMs(counter, nowMs)));
     if (retryAfterMs > 0) {
       const message = `Rate limit exceeded; retry after ${retryAfterMs} ms`;
@@ -79,9 +73,11 @@ export async function consumeRateLimits(
     }
 
     const newAttempt = { id: randomUUID(), at: nowMs };
-    for (const { limit, reference, attempts } of counters) {
-      const purgeAt = nowMs + limit.windowMs;
-      transaction.set(reference, { attempts: [...attempts, newAttempt], purgeAt });
+    for (const { limit, attempts } of counters) {
+      transaction.set(getCounterReference(firestore, limit), {
+        attempts: [...attempts, newAttempt],
+        purgeAt: nowMs + limit.windowMs,
+      });
     }
     return newAttempt;
   });

@@ -9,13 +9,13 @@ import type { CreateInviteRequest, Invite } from '../../../src/domain/membership
 import { ServerError } from '../../../src/domain/serverError';
 import { DAY_MS } from '../../../src/domain/time';
 import { getInviteCollection } from '../references';
-import { deleteInvites, findInvite, readListInvites, type InviteDocument } from './inviteDocuments';
-import { isListFull, readMembership } from './memberDocuments';
 import {
   runInTransaction,
   type DatabaseDependencies,
   type TransactionContext,
-} from './transactionContext';
+} from '../transactionContext';
+import { deleteInvites, findInvite, readListInvites, type InviteDocument } from './inviteDocuments';
+import { isListFull, readMembership } from './memberDocuments';
 
 /** For this long after its expiry, a code is reported as expired instead of invalid. */
 const EXPIRED_INVITE_RETENTION_MS = 30 * DAY_MS;

@@ -4,8 +4,8 @@ import { DEFAULT_PROFILE, type Member } from '../../../src/domain/member';
 import { ServerError } from '../../../src/domain/serverError';
 import type { CallableDependencies } from '../callable';
 import { getMemberReference } from '../references';
+import { runInTransaction } from '../transactionContext';
 import { createSoloList, findMember } from './memberDocuments';
-import { runInTransaction } from './transactionContext';
 
 const PROVIDER_IDS = ['apple.com', 'google.com'];
 

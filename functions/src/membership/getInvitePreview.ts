@@ -1,8 +1,8 @@
 import type { InvitePreview, InvitePreviewRequest } from '../../../src/domain/membershipRequests';
 import type { Caller } from '../callable';
+import { runInTransaction, type DatabaseDependencies } from '../transactionContext';
 import { limitFailedCodes, validateInvite } from './inviteValidation';
 import { readMember } from './memberDocuments';
-import { runInTransaction, type DatabaseDependencies } from './transactionContext';
 
 /** Returns whose list `code` joins. It refuses a code for the same reasons as `joinList`. */
 export function getInvitePreview(

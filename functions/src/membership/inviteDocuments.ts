@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { inviteSchema } from '../../../src/domain/membershipRequests';
 import { timestampSchema } from '../../../src/domain/time';
 import { getInviteCollection } from '../references';
-import type { TransactionContext } from './transactionContext';
+import type { TransactionContext } from '../transactionContext';
 
 const inviteDocumentSchema = inviteSchema.extend({
   listId: z.string(),

@@ -10,9 +10,9 @@ import {
 import { MINUTE_MS } from '../../../src/domain/time';
 import type { Caller } from '../callable';
 import { consumeRateLimits } from '../rateLimiter';
+import type { DatabaseDependencies, TransactionContext } from '../transactionContext';
 import { findInvite, type InviteDocument } from './inviteDocuments';
 import { isListFull, readList, readMembership, type Membership } from './memberDocuments';
-import type { DatabaseDependencies, TransactionContext } from './transactionContext';
 
 const FAILURE_WINDOW_MS = 15 * MINUTE_MS;
 const MAX_FAILURES_PER_MEMBER = 10;

@@ -4,16 +4,16 @@ import { ServerError } from '../../../src/domain/serverError';
 import type { ListRecords } from '../../../src/services/server';
 import type { Caller } from '../callable';
 import { getInviteCollection, getListReference } from '../references';
+import {
+  runInTransaction,
+  type DatabaseDependencies,
+  type TransactionContext,
+} from '../transactionContext';
 import { limitFailedCodes, validateInvite, type ValidatedInvite } from './inviteValidation';
 import { moveMember } from './memberDocuments';
 import { deleteEmptyList, removeMemberFromList } from './memberRemoval';
 import { planMerge } from './merge';
 import { importRecords, readTransferableRecords } from './recordTransfer';
-import {
-  runInTransaction,
-  type DatabaseDependencies,
-  type TransactionContext,
-} from './transactionContext';
 
 interface JoinResult {
   member: Member;

@@ -2,15 +2,15 @@ import { EITHER } from '../../../src/domain/assignee';
 import type { Member } from '../../../src/domain/member';
 import type { LeaveListRequest } from '../../../src/domain/membershipRequests';
 import type { ListRecords } from '../../../src/services/server';
-import { deleteInvites, readListInvites } from './inviteDocuments';
-import { createSoloList, isListFull, moveMember, readMembership } from './memberDocuments';
-import { removeMemberFromList } from './memberRemoval';
-import { importRecords, readTransferableRecords } from './recordTransfer';
 import {
   runInTransaction,
   type DatabaseDependencies,
   type TransactionContext,
-} from './transactionContext';
+} from '../transactionContext';
+import { deleteInvites, readListInvites } from './inviteDocuments';
+import { createSoloList, isListFull, moveMember, readMembership } from './memberDocuments';
+import { removeMemberFromList } from './memberRemoval';
+import { importRecords, readTransferableRecords } from './recordTransfer';
 
 /** Reads the records of the list of `member` as they apply to a list without the partner. */
 async function readSoloCopy(context: TransactionContext, member: Member): Promise<ListRecords> {

@@ -4,7 +4,7 @@ import { listDocumentSchema, type ListDocument } from '../../../src/domain/docum
 import { memberSchema, type Member } from '../../../src/domain/member';
 import { ServerError } from '../../../src/domain/serverError';
 import { getListReference, getMemberReference } from '../references';
-import type { TransactionContext } from './transactionContext';
+import type { TransactionContext } from '../transactionContext';
 
 export interface Membership {
   member: Member;

@@ -8,13 +8,13 @@ import {
   getMemberReference,
   getTaskCollection,
 } from '../references';
-import { deleteInvites, readListInvites } from './inviteDocuments';
-import { findMember, isListFull, readList, type Membership } from './memberDocuments';
 import {
   runInTransaction,
   type DatabaseDependencies,
   type TransactionContext,
-} from './transactionContext';
+} from '../transactionContext';
+import { deleteInvites, readListInvites } from './inviteDocuments';
+import { findMember, isListFull, readList, type Membership } from './memberDocuments';
 
 /**
  * Makes the member's tasks Either, in every status, and ends all alternation. `fieldUpdatedAt`

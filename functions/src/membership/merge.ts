@@ -6,8 +6,8 @@ import { ServerError } from '../../../src/domain/serverError';
 import type { Task } from '../../../src/domain/task';
 import type { ListRecords } from '../../../src/services/server';
 import { getEventCollection, getTaskCollection } from '../references';
+import type { TransactionContext } from '../transactionContext';
 import { parseSnapshots } from './recordTransfer';
-import type { TransactionContext } from './transactionContext';
 
 /** Returns the documents of `collection` that have the id of one of `records`. */
 async function readDuplicates(
@@ -54,15 +54,14 @@ export async function planMerge(
   records: ListRecords,
 ): Promise<ListRecords> {
   const taskCollection = getTaskCollection(firestore, listId);
-  const [taskSnapshots, eventSnapshots, openTaskAggregate] = await Promise.all([
-    readDuplicates(transaction, taskCollection, records.tasks),
-    readDuplicates(transaction, getEventCollection(firestore, listId), records.events),
-    transaction.get(taskCollection.where('status', '==', 'open').count()),
-  ]);
-
+  const taskSnapshots = await readDuplicates(transaction, taskCollection, records.tasks);
   const duplicateTasks = parseSnapshots(taskSnapshots, taskDocumentSchema);
   const tasks = resolveDuplicates(records.tasks, duplicateTasks);
-  assertOpenTaskLimit(openTaskAggregate.data().count, tasks, duplicateTasks);
+  const countSnapshot = await transaction.get(taskCollection.where('status', '==', 'open').count());
+  assertOpenTaskLimit(countSnapshot.data().count, tasks, duplicateTasks);
+
+  const eventCollection = getEventCollection(firestore, listId);
+  const eventSnapshots = await readDuplicates(transaction, eventCollection, records.events);
   const duplicateEventIds = new Set(eventSnapshots.map((snapshot) => snapshot.id));
   return { tasks, events: records.events.filter((event) => !duplicateEventIds.has(event.id)) };
 }

@@ -9,7 +9,7 @@ import { HISTORY_DAY_COUNT } from '../../../src/domain/limits';
 import { DAY_MS } from '../../../src/domain/time';
 import type { ListRecords } from '../../../src/services/server';
 import { getEventCollection, getTaskCollection } from '../references';
-import type { TransactionContext } from './transactionContext';
+import type { TransactionContext } from '../transactionContext';
 
 /** Logs and omits a document that fails to parse, so that it cannot block a join or a leave. */
 export function parseSnapshots<Value>(
@@ -32,11 +32,11 @@ export async function readTransferableRecords(
   const taskCollection = getTaskCollection(firestore, listId);
   const recentTasks = taskCollection.where('syncedAt', '>', historyStart);
   const recentEvents = getEventCollection(firestore, listId).where('syncedAt', '>', historyStart);
-  const [openTasks, closedTasks, completionEvents] = await Promise.all([
-    transaction.get(taskCollection.where('status', '==', 'open')),
-    transaction.get(recentTasks.where('status', 'in', ['done', 'deleted'])),
-    transaction.get(recentEvents.where('kind', 'in', COMPLETION_EVENT_KINDS)),
-  ]);
+  const openTasks = await transaction.get(taskCollection.where('status', '==', 'open'));
+  const closedTasks = await transaction.get(recentTasks.where('status', 'in', ['done', 'deleted']));
+  const completionEvents = await transaction.get(
+    recentEvents.where('kind', 'in', COMPLETION_EVENT_KINDS),
+  );
 
   const tasks = parseSnapshots([...openTasks.docs, ...closedTasks.docs], taskDocumentSchema);
   const events = parseSnapshots(completionEvents.docs, eventDocumentSchema);
