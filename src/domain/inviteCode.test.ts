@@ -28,7 +28,7 @@ describe('inviteCodeInputSchema', () => {
     `<${LINK_ORIGIN}/join/k7mq4x/?utm_source=chat>`,
     'eitherway://join/K7MQ4X',
     'My code is: k7m q4x!',
-    'Code: K7MQ4X',
+    'Here’s my code – “K7M-Q4X”',
     MESSAGE,
     `[13/01/2027, 09:41] Maya: ${MESSAGE}`,
     // A messaging app can move the link into a bubble of its own.

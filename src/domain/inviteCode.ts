@@ -12,7 +12,7 @@ const INVISIBLE_CHARACTERS = /\p{Cf}/gu;
 /** Spaces, control characters, dashes, quotes and other punctuation. */
 const SEPARATORS = /[\s\p{Cc}\p{P}`−]/gu;
 const CODE_IN_LINK = /\/JOIN\/([A-Z0-9-]+)/;
-const CODE_IN_SENTENCE = /\bCODE(?:\s+IS)?[\s:"'“‘]+([A-Z0-9]{3}[\s-]?[A-Z0-9]{3})\b/;
+const CODE_IN_SENTENCE = /\bCODE(?:\s+IS)?[\s\p{P}]+([A-Z0-9]{3}[\s\p{Pd}]?[A-Z0-9]{3})\b/u;
 
 /**
  * Returns the code in `text`, in upper case and without separators. `text` is a code as typed, or
