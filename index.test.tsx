@@ -28,6 +28,7 @@ jest.mock('expo-constants', () => ({
 }));
 
 let RootComponent;
+let sentryOptions;
 
 beforeAll(() => {
   // Airplane mode. The rejected fetch keeps the SDK off the network even if the app were to call it.
@@ -44,13 +45,12 @@ beforeAll(() => {
   jest.mocked(Notifications.addNotificationResponseReceivedListener).mockReturnValue(subscription);
   const registerSpy = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('./index');
+  sentryOptions = jest.mocked(Sentry.init).mock.lastCall?.[0];
   RootComponent = registerSpy.mock.calls.find(([name]) => name === 'main')[1]();
 });
 
 test('starts Sentry at launch', () => {
-  expect(Sentry.init).toHaveBeenCalledWith(
-    expect.objectContaining({ dsn: 'https://key@sentry.example/1' }),
-  );
+  expect(sentryOptions).toMatchObject({ dsn: 'https://key@sentry.example/1' });
 });
 
 test('takes a task on a first launch in airplane mode', async () => {
