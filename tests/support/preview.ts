@@ -12,7 +12,7 @@ import { emulateSafeAreaInsets } from './safeAreaInsets';
 
 /** What the browser and the Firestore SDK log for an outage or a refused request. */
 const NETWORK_LOG_PATTERN =
-  /Failed to load resource|WebChannelConnection|Could not reach Cloud Firestore/;
+  /Failed to load resource|(WebChannel|Rest)Connection RPC|Could not reach Cloud Firestore/;
 
 export interface DeviceOptions {
   path?: string;
