@@ -38,6 +38,8 @@ export const operationSchema = z.discriminatedUnion('kind', [
     kind: z.literal('complete'),
     /** Null for a one-off task. */
     occurrenceDate: localDateSchema.nullable(),
+    /** The task's `completionId` as the member saw it. Absent if it had none. */
+    previousCompletionId: z.string().min(1).optional(),
   }),
   baseSchema.extend({
     kind: z.literal('uncomplete'),

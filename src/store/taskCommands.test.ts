@@ -48,6 +48,15 @@ test.each([
   expect(maya.getState().queue).toHaveLength(1);
 });
 
+test('records each completion of an after-done task on one day', async () => {
+  const { maya, sam, taskId } = await launchWithTask({ repeat: createAfterDoneRule(3, 'day') });
+
+  for (let index = 0; index < 3; index++) maya.completeTask(taskId);
+  await advanceClock();
+
+  expect(sam.getDoneEntries()).toHaveLength(3);
+});
+
 test('dates a completion in the device’s time zone', async () => {
   const { maya, taskId } = await launchWithTask({ repeat: createAfterDoneRule(3, 'day') });
   maya.clockSettings.timeZone = 'Pacific/Honolulu';

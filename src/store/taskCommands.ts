@@ -90,7 +90,9 @@ export function createTaskCommands(
 
   function completeTask(taskId: string, occurrenceDate: LocalDate | null): AppliedOperation | null {
     if (!isOpenOccurrence(taskId, occurrenceDate)) return null;
-    return enqueueOperation({ ...createHeader(taskId), kind: 'complete', occurrenceDate });
+    const previousCompletionId = findTask(taskId)?.completionId ?? undefined;
+    const header = createHeader(taskId);
+    return enqueueOperation({ ...header, kind: 'complete', occurrenceDate, previousCompletionId });
   }
 
   function uncompleteTask(taskId: string, completionId: string): AppliedOperation | null {

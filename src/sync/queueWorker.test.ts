@@ -73,6 +73,21 @@ describe('a commit that hangs', () => {
     expect(sam.getTitles()).toEqual(['Other']);
   });
 
+  test.each([0, COMMIT_TIMEOUT_MS])(
+    'leaves the device online after a Discard at %i ms',
+    async (delayMs) => {
+      const { maya } = await launchPair();
+      maya.network.injectFault({ requestDelayMs: Infinity });
+      const taskId = maya.addTask();
+      await advanceClock(delayMs);
+
+      maya.commands.discardOperations(taskId);
+      await advanceClock(MINUTE_MS);
+
+      expect(selectIsOffline(maya.getState())).toBe(false);
+    },
+  );
+
   test('is retried 2 s after its timeout', async () => {
     const { maya } = await launchPair();
     const commitTimes = recordCommitTimes(maya);

@@ -28,11 +28,13 @@ export function startQueueWorker(context: SyncContext, scope: Scope): SyncWorker
   let isStopped = false;
 
   function recordCommit({ op: operation }: PendingOp, result: CommitResult): void {
-    store.setState((state) => acknowledgeOperation(state, operation, result));
     setServerReachable(context, true);
+    store.setState((state) => acknowledgeOperation(state, operation, result));
   }
 
   function recordFailedCommit(entry: PendingOp, error: unknown): void {
+    const isDiscarded = !store.getState().queue.some(({ id }) => id === entry.id);
+    if (isDiscarded) return;
     const backoff = backoffsByOperationId.get(entry.id) ?? createBackoff(drainQueue);
     backoffsByOperationId.set(entry.id, backoff);
     backoff.scheduleRetry();

@@ -65,7 +65,11 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
 
   function followState(state: ListState, previousState: ListState): void {
     updateWorkers();
-    if (state.isNetworkConnected && !previousState.isNetworkConnected) retryNow();
+    const hasNetworkReturned = state.isNetworkConnected && !previousState.isNetworkConnected;
+    // After a Discard, no commit is left whose success would end the offline state.
+    const isQueueDiscarded =
+      !state.isServerReachable && state.queue.length === 0 && previousState.queue.length > 0;
+    if (hasNetworkReturned || isQueueDiscarded) retryNow();
     else if (state.isServerReachable && !previousState.isServerReachable) retryWorkers();
   }
 

@@ -1,6 +1,11 @@
 import type { ChangeEvent } from '../../src/domain/changeEvent';
 import { DEFAULT_PROFILE, type Member } from '../../src/domain/member';
-import type { Operation, OperationOf, TaskFields } from '../../src/domain/operation';
+import {
+  operationSchema,
+  type Operation,
+  type OperationOf,
+  type TaskFields,
+} from '../../src/domain/operation';
 import { applyOperation } from '../../src/domain/reducer/applyOperation';
 import type { OperationContext } from '../../src/domain/reducer/taskChange';
 import type { RepeatRule } from '../../src/domain/repeatRule';
@@ -47,7 +52,8 @@ export function createOperation<Kind extends Operation['kind']>(
   overrides: Partial<OperationOf<Kind>> = {},
 ) {
   const header = { kind, id: kind, taskId: TASK_ID, at: NOW_MS, localDate: TODAY };
-  return { ...header, ...OPERATION_DEFAULTS[kind], ...overrides } as OperationOf<Kind>;
+  const operation = { ...header, ...OPERATION_DEFAULTS[kind], ...overrides };
+  return operationSchema.parse(operation) as OperationOf<Kind>;
 }
 
 export function createOperationContext(

@@ -90,14 +90,21 @@ describe('an after-done task that was done early, and is due on the same date ag
     createTask({ repeat: createAfterDoneRule(3, 'day'), nextDueAt: occurrenceDate }),
     earlyCompletion,
   );
-  const secondCompletion = { ...earlyCompletion, id: 'second', at: NOW_MS + 1 };
+  const secondCompletion = {
+    ...earlyCompletion,
+    id: 'second',
+    at: NOW_MS + 1,
+    localDate: occurrenceDate,
+  };
 
-  test('ignores a second completion on that day', () => {
+  test('ignores a completion by a member who had not seen the early one', () => {
     expect(applyOperations(task, secondCompletion).event).toBeNull();
   });
 
-  test('advances when it is completed on its due date', () => {
-    const result = applyOperations(task, { ...secondCompletion, localDate: occurrenceDate });
+  test('advances with a completion by a member who had seen the early one', () => {
+    const previousCompletionId = earlyCompletion.id;
+
+    const result = applyOperations(task, { ...secondCompletion, previousCompletionId });
 
     expect(result.task.nextDueAt).toBe('2027-01-19');
   });

@@ -47,20 +47,18 @@ function getFollowingDueDate(task: Task, completion: Completion): LocalDate | nu
 }
 
 function isOccurrenceCompleted(task: Task, completion: Completion): boolean {
-  if (task.completionId === null) return false;
-  const { occurrenceDate } = completion;
+  const { occurrenceDate, previousCompletionId } = completion;
+  // Dates alone are not enough: an after-done task that is done early can keep its due date.
+  if (task.completionId === null || task.completionId === previousCompletionId) return false;
   const schedule = getSchedule(task);
-  // A task that is one-off, or was on the member's screen, has one occurrence.
+  // Any completion counts if the task is one-off now, or was one-off when the member saw it.
   if (schedule === null || occurrenceDate === null) return true;
-  if (occurrenceDate !== schedule.dueDate && occurrenceDate !== task.skippedOccurrenceDate) {
-    // A completion from before the repeat rule was added counts as the first occurrence.
-    return occurrenceDate <= (task.completedOccurrenceDate ?? schedule.anchorDate);
+  // A new rule can put the current or the skipped occurrence before the last completed one.
+  if (occurrenceDate === schedule.dueDate || occurrenceDate === task.skippedOccurrenceDate) {
+    return occurrenceDate === task.completedOccurrenceDate;
   }
-  // An after-done task that is done early can come due again on the same date.
-  return (
-    occurrenceDate === task.completedOccurrenceDate &&
-    occurrenceDate === getFollowingDueDate(task, completion)
-  );
+  // A completion from before the repeat rule was added counts as the first occurrence.
+  return occurrenceDate <= (task.completedOccurrenceDate ?? schedule.anchorDate);
 }
 
 /** Returns whether `completion` is earlier than the recorded completion of the same occurrence. */

@@ -16,7 +16,7 @@ async function launchJoiner() {
   await maya.launchApp();
   await sam.launchApp();
 
-  function joinOnServer(mergeStrategy?: string) {
+  function joinOnServer(mergeStrategy?: string | null) {
     const tasks =
       mergeStrategy === 'merge' ? [...server.getList('list-of-sam').tasks.values()] : [];
     server.writeRecords({

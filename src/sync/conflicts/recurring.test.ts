@@ -125,6 +125,22 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
 });
 
 describe.each(OUTAGES)('with maya online, and sam back after $outage', (scenario) => {
+  test('counts one of two completions of an after-done task that keeps its due date', async () => {
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, {
+      repeat: createAfterDoneRule(3, 'day'),
+    });
+    await conflict.runThenReconnect(() => maya.skipTask(taskId));
+    await conflict.setOnline(sam, false);
+
+    await conflict.runThenReconnect(
+      () => maya.completeTask(taskId),
+      () => jest.setSystemTime(Date.now() + DAY_MS),
+      () => sam.completeTask(taskId),
+    );
+
+    conflict.expectResult({ task: { nextDueAt: '2027-01-16' }, doneBy: ['maya'] });
+  });
+
   test('drops a completion once the next occurrence is completed too', async () => {
     const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
     await conflict.setOnline(maya, true);

@@ -1,4 +1,6 @@
 import { getCompletions } from '../../../src/domain/completionHistory';
+import type { Operation } from '../../../src/domain/operation';
+import { getNextDueDate } from '../../../src/domain/recurrence';
 import { getSchedule, isRecurring, taskSchema, type Task } from '../../../src/domain/task';
 import { evictHistory } from '../../../src/store/cacheTransitions';
 import { selectDoneEntries } from '../../../src/store/doneSelectors';
@@ -71,18 +73,30 @@ export function expectValidTasks({ list }: SimulationResult) {
   expect([...list.tasks.values()].flatMap(getViolatedInvariants)).toEqual([]);
 }
 
-/** Identifies an occurrence by what the member saw, independently of the reducer's own dates. */
+/** Returns whether `operation` did an after-done `task` too early to advance its due date. */
+function isNonAdvancing(task: Task, operation: Operation) {
+  if (operation.kind !== 'complete' || operation.taskId !== task.id) return false;
+  const schedule = getSchedule(task);
+  const { occurrenceDate: dueDate, localDate: completedDate } = operation;
+  if (schedule === null || dueDate === null) return false;
+  return getNextDueDate({ ...schedule, dueDate, completedDate }) <= dueDate;
+}
+
+/**
+ * Identifies an occurrence by the due date that the member saw. A task whose dates can recur is
+ * covered by `expectDoneToMatchTasks` alone.
+ */
 export function expectOneEntryPerOccurrence({ list, receivedOperations }: SimulationResult) {
-  const occurrenceKeys = getCompletions([...list.events.values()], list.tasks).flatMap(
-    ({ event, task }) => {
-      const operation = receivedOperations.get(event.id);
-      // A changed rule starts a new series, which can reuse a date of the old one.
-      if (operation?.kind !== 'complete' || task.fieldUpdatedAt.repeat > 0) return [];
-      // An after-done task that is done early can come due again on the same date.
-      const completedDate = task.repeatMode === 'afterDone' ? operation.localDate : '';
-      return [`${task.id} ${operation.occurrenceDate} ${completedDate}`];
-    },
-  );
+  const operations = [...receivedOperations.values()];
+  const occurrenceKeys: string[] = [];
+  for (const { event, task } of getCompletions([...list.events.values()], list.tasks)) {
+    const operation = receivedOperations.get(event.id);
+    const hasUniqueDates =
+      task.fieldUpdatedAt.repeat === 0 && !operations.some((other) => isNonAdvancing(task, other));
+    if (operation?.kind === 'complete' && hasUniqueDates) {
+      occurrenceKeys.push(`${task.id} ${operation.occurrenceDate}`);
+    }
+  }
   expect(occurrenceKeys).toEqual([...new Set(occurrenceKeys)]);
 }
 

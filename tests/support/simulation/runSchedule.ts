@@ -1,6 +1,7 @@
 import type { Operation } from '../../../src/domain/operation';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/time';
 import type { AppliedOperation } from '../../../src/store/taskCommands';
+import { createClient } from '../../../src/sync/client';
 import { NOW_MS } from '../factories';
 import { advanceClock, launchPair, type SyncDevice } from '../syncDevice';
 import type { SimulationSchedule, Step } from './steps';
@@ -10,6 +11,22 @@ import { runTaskAction } from './userActions';
 const RECOVERY_DURATION_MS = 7 * MINUTE_MS;
 
 export type SimulationResult = Awaited<ReturnType<typeof runSchedule>>;
+
+function setConnection({ network }: SyncDevice, connection: string) {
+  network.setServerReachable(connection !== 'unreachable');
+  network.setConnected(connection !== 'airplaneMode');
+}
+
+/** Asserts that the storage of `device` holds each task of `operations` that is too new to evict. */
+async function expectStoredAdds(device: SyncDevice, operations: Operation[]) {
+  const client = createClient(device.services);
+  await client.loadStoredData();
+  const { tasks } = client.listStore.getState();
+  const recentAdds = operations.filter(
+    ({ kind, at }) => kind === 'add' && Date.now() - at < 25 * DAY_MS,
+  );
+  expect(recentAdds.filter(({ taskId }) => !tasks.has(taskId))).toEqual([]);
+}
 
 function removeFaults({ network, storageFaults, clockSettings }: SyncDevice) {
   storageFaults.isFull = false;
@@ -22,15 +39,16 @@ function removeFaults({ network, storageFaults, clockSettings }: SyncDevice) {
 }
 
 /** Runs `schedule` on two real clients, removes every fault, and lets them recover unaided. */
-export async function runSchedule({ initialTasks, steps }: SimulationSchedule) {
+export async function runSchedule(schedule: SimulationSchedule) {
   jest.clearAllTimers();
   jest.setSystemTime(NOW_MS);
   const pair = await launchPair();
   const devices = [pair.maya, pair.sam];
   const undoOffers = new Map<SyncDevice, AppliedOperation[]>();
   /** The operations that a client has reported as stored, through `waitForWrites`. */
-  const savedOperations: Operation[] = [];
-  const undoneIds = new Set<string>();
+  const savedOperations = new Map(devices.map((device) => [device, new Set<Operation>()]));
+  /** The operations that Undo or Discard may have removed from a queue. */
+  const withdrawnIds = new Set<string>();
   const receivedOperations = new Map<string, Operation>();
 
   const { commitOperation } = pair.server;
@@ -44,26 +62,38 @@ export async function runSchedule({ initialTasks, steps }: SimulationSchedule) {
     const { queue } = device.getState();
     await client.waitForWrites();
     if (client !== device.client || !device.isAlive() || device.getState().isStorageFull) return;
-    savedOperations.push(...queue.map((entry) => entry.op));
+    for (const entry of queue) savedOperations.get(device)!.add(entry.op);
+  }
+
+  function getExpectedOperations(device: SyncDevice) {
+    return [...savedOperations.get(device)!].filter(({ id }) => !withdrawnIds.has(id));
+  }
+
+  function discardOldestTask(device: SyncDevice) {
+    const { queue } = device.getState();
+    const taskId = queue[0]?.op.taskId;
+    if (taskId === undefined) return;
+    for (const entry of queue) if (entry.op.taskId === taskId) withdrawnIds.add(entry.id);
+    device.commands.discardOperations(taskId);
   }
 
   function undoLastAction(device: SyncDevice) {
     const applied = undoOffers.get(device)?.pop();
     if (applied === undefined) return;
-    undoneIds.add(applied.operation.id);
+    withdrawnIds.add(applied.operation.id);
     device.commands.undoOperation(applied);
   }
 
-  function restartApp(device: SyncDevice) {
+  async function restartApp(device: SyncDevice) {
     undoOffers.delete(device);
-    return device.launchApp();
+    await expectStoredAdds(device, getExpectedOperations(device));
+    await device.launchApp();
   }
 
   function runAction(device: SyncDevice, action: Step['action']) {
     switch (action.kind) {
       case 'setConnection':
-        device.network.setServerReachable(action.connection !== 'unreachable');
-        return device.network.setConnected(action.connection !== 'airplaneMode');
+        return setConnection(device, action.connection);
       case 'injectFault':
         return device.network.injectFault(action.fault);
       case 'pauseListeners':
@@ -88,6 +118,8 @@ export async function runSchedule({ initialTasks, steps }: SimulationSchedule) {
         return;
       case 'undo':
         return undoLastAction(device);
+      case 'discard':
+        return discardOldestTask(device);
       default: {
         const applied = runTaskAction(device, action);
         if (applied) undoOffers.set(device, [...(undoOffers.get(device) ?? []), applied]);
@@ -95,9 +127,11 @@ export async function runSchedule({ initialTasks, steps }: SimulationSchedule) {
     }
   }
 
-  pair.maya.commands.addTasks(initialTasks);
+  pair.maya.commands.addTasks(schedule.initialTasks);
   await advanceClock();
-  for (const { deviceName, action, delayMs } of steps) {
+  setConnection(pair.maya, schedule.initialConnections.maya);
+  setConnection(pair.sam, schedule.initialConnections.sam);
+  for (const { deviceName, action, delayMs } of schedule.steps) {
     const device = pair[deviceName];
     if (!device.isAlive()) await restartApp(device);
     runAction(device, action);
@@ -111,6 +145,6 @@ export async function runSchedule({ initialTasks, steps }: SimulationSchedule) {
   }
   await advanceClock(RECOVERY_DURATION_MS);
 
-  const expectedOperations = savedOperations.filter((operation) => !undoneIds.has(operation.id));
+  const expectedOperations = devices.flatMap(getExpectedOperations);
   return { list: pair.list, devices, expectedOperations, receivedOperations };
 }

@@ -52,6 +52,7 @@ const userActionArbitrary = fc.oneof(
   defineAction('skip', 2, { taskIndex }),
   defineAction('postpone', 2, { taskIndex, optionIndex: fc.nat(2) }),
   defineAction('undo', 4, {}),
+  defineAction('discard', 1, {}),
 );
 
 const requestFault = fc.constantFrom<RequestFault>(
@@ -64,10 +65,10 @@ const requestFault = fc.constantFrom<RequestFault>(
   { requestDelayMs: Infinity },
 );
 
+const connection = fc.constantFrom('online', 'airplaneMode', 'unreachable');
+
 const environmentActionArbitrary = fc.oneof(
-  defineAction('setConnection', 6, {
-    connection: fc.constantFrom('online', 'airplaneMode', 'unreachable'),
-  }),
+  defineAction('setConnection', 6, { connection }),
   defineAction('injectFault', 5, { fault: requestFault }),
   defineAction('pauseListeners', 2, { names: fc.subarray<ListenerName>(['tasks', 'events']) }),
   defineAction('restart', 2, {}),
@@ -90,6 +91,7 @@ const stepArbitrary = fc.record({
 
 export const scheduleArbitrary = fc.record({
   initialTasks: fc.array(fc.record(taskFields), { minLength: 1, maxLength: 2 }),
+  initialConnections: fc.record({ maya: connection, sam: connection }),
   steps: fc.array(stepArbitrary, { maxLength: 60, size: 'max' }),
 });
 
