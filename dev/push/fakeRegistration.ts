@@ -15,9 +15,12 @@ import { Platform } from 'react-native';
 import type { PushService, PushSubscription } from '../../src/services/notifications';
 import type { Unsubscribe } from '../../src/services/platform';
 import { FIRESTORE_PORT, PROJECT_ID } from '../endpoints';
-import { PUSH_RECORDS_COLLECTION, pushRecordSchema, type PushRecord } from './pushRecord';
-
-const TOKEN_KEY = 'dev/pushToken';
+import {
+  FAKE_TOKEN_KEY,
+  PUSH_RECORDS_COLLECTION,
+  pushRecordSchema,
+  type PushRecord,
+} from './pushRecord';
 
 export type DeliveredContent = NonNullable<PushRecord['content']>;
 
@@ -56,8 +59,8 @@ export function createFakeRegistration(
   }
 
   async function registerDevice(): Promise<PushSubscription> {
-    const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? randomUUID();
-    await AsyncStorage.setItem(TOKEN_KEY, token);
+    const token = (await AsyncStorage.getItem(FAKE_TOKEN_KEY)) ?? randomUUID();
+    await AsyncStorage.setItem(FAKE_TOKEN_KEY, token);
     unsubscribe = subscribeToRecords(token);
     return { id: token, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   }
@@ -67,7 +70,7 @@ export function createFakeRegistration(
     async unregister() {
       await registration;
       unsubscribe?.();
-      await AsyncStorage.removeItem(TOKEN_KEY);
+      await AsyncStorage.removeItem(FAKE_TOKEN_KEY);
       registration = null;
     },
     // A fake token never rotates.

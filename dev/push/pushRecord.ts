@@ -8,6 +8,8 @@ export const PUSH_RECORDS_COLLECTION = 'fakePushes';
 /** Holds the preview's `PermissionState` in localStorage. Set it to `denied` to see that state. */
 export const PREVIEW_PERMISSION_KEY = 'dev/notificationPermission';
 
+export const FAKE_TOKEN_KEY = 'dev/pushToken';
+
 export const pushRecordSchema = z.object({
   token: z.string(),
   /** Null for a widget refresh. */

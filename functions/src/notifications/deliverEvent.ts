@@ -7,6 +7,7 @@ import {
   notificationKindSchema,
   type NotificationKind,
 } from '../../../src/domain/notificationPayload';
+import { getTaskCollection } from '../references';
 import { claimDelivery, closeQuietWindow, openQuietWindow } from './deliveryRecords';
 import { isEventCurrent } from './eventValidity';
 import { getNotificationText } from './notificationText';
@@ -47,7 +48,7 @@ async function notifyRecipient(
   { event, recipient, actor }: Delivery,
   kind: NotificationKind,
 ): Promise<void> {
-  const snapshot = await firestore.doc(`lists/${event.listId}/tasks/${event.taskId}`).get();
+  const snapshot = await getTaskCollection(firestore, event.listId).doc(event.taskId).get();
   const task = taskDocumentSchema.optional().parse(snapshot.data());
   if (task === undefined || !(await isEventCurrent(firestore, event, task, recipient))) return;
 

@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { ChangeEvent } from '../../../src/domain/changeEvent';
 import { DAY_MS, MINUTE_MS, timestampSchema } from '../../../src/domain/time';
 
-export const DELIVERIES_COLLECTION = 'deliveries';
-export const QUIET_WINDOWS_COLLECTION = 'quietWindows';
-export const QUIET_WINDOW_MS = MINUTE_MS;
+const DELIVERIES_COLLECTION = 'deliveries';
+const QUIET_WINDOWS_COLLECTION = 'quietWindows';
+const QUIET_WINDOW_MS = MINUTE_MS;
 
 /** Outlasts the platform's redelivery of an event. */
 const DELIVERY_RETENTION_MS = 7 * DAY_MS;

@@ -5,6 +5,7 @@ import { getCompletions } from '../../../src/domain/completionHistory';
 import { eventDocumentSchema } from '../../../src/domain/documents';
 import type { Member } from '../../../src/domain/member';
 import type { Task } from '../../../src/domain/task';
+import { getEventCollection } from '../references';
 
 /** Resolves to whether Done lists `event`: it is neither superseded nor undone. */
 async function isCompletionInEffect(
@@ -16,8 +17,7 @@ async function isCompletionInEffect(
     Filter.where('cancelsEventId', '==', event.id),
     Filter.where('reinstatesEventId', '==', event.id),
   );
-  const { docs } = await firestore
-    .collection(`lists/${event.listId}/events`)
+  const { docs } = await getEventCollection(firestore, event.listId)
     .where(isReferringToEvent)
     .get();
   const laterEvents = docs.map((snapshot) => eventDocumentSchema.parse(snapshot.data()));

@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { memberSchema, type Member } from '../../../src/domain/member';
 import type { NotificationKind, TaskPayload } from '../../../src/domain/notificationPayload';
 import { DAY_MS } from '../../../src/domain/time';
+import { getMemberReference } from '../references';
 
 /** How long FCM and APNs hold a push for a phone that is offline. */
 export const PUSH_TTL_MS = DAY_MS;
@@ -54,7 +55,7 @@ export function createNotifier(firestore: Firestore, transports: PushTransports)
     memberId: string,
     sendPush: (token: string, platform: PushPlatform) => Promise<SendResult> | null,
   ): Promise<void> {
-    const reference = firestore.collection('members').doc(memberId);
+    const reference = getMemberReference(firestore, memberId);
     const member = memberSchema.optional().parse((await reference.get()).data());
     if (!member?.pushSubscriptionId || member.pushPlatform === null) return;
     const token = member.pushSubscriptionId;

@@ -3,6 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { getMessaging } from 'firebase-admin/messaging';
 import { defineBoolean, defineSecret, defineString } from 'firebase-functions/params';
 
+import { BUNDLE_ID } from '../links/linkSettings';
 import { createApnsTransport, type ApnsSettings } from './apnsTransport';
 import { createFcmTransport } from './fcmTransport';
 import type { NotifierDependencies } from './notificationFunctions';
@@ -13,7 +14,6 @@ export function createProductionNotifier(app: App): NotifierDependencies {
   const privateKey = defineSecret('APNS_PRIVATE_KEY');
   const keyId = defineString('APNS_KEY_ID');
   const teamId = defineString('APPLE_TEAM_ID');
-  const bundleId = defineString('APNS_BUNDLE_ID', { default: 'app.eitherway' });
   const isProduction = defineBoolean('APNS_IS_PRODUCTION', {
     default: true,
     description: 'False only for a project that serves development builds, which use the sandbox',
@@ -23,7 +23,7 @@ export function createProductionNotifier(app: App): NotifierDependencies {
     // node-apn treats a string that is not PEM as a file path, and would log it in the error.
     const key = Buffer.from(privateKey.value());
     return {
-      bundleId: bundleId.value(),
+      bundleId: BUNDLE_ID,
       providerOptions: {
         token: { key, keyId: keyId.value(), teamId: teamId.value() },
         production: isProduction.value(),
