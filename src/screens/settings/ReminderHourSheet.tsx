@@ -66,7 +66,7 @@ export function ReminderHourSheet({
     <Sheet isVisible={isVisible} onClose={onClose} accessibilityLabel="Reminder time">
       <Text variant="heading">Reminder time</Text>
       <Text variant="secondary" color="textSecondary" className="mt-1">
-        Once a day, and only when a recurring task of yours or for either of you is due.
+        Only on days when a recurring task in Mine or Either is due.
       </Text>
       <View role="radiogroup" aria-label="Hour" className="-mx-1 -mb-1 mt-3 flex-row flex-wrap">
         {HOURS.map((hour) => (
