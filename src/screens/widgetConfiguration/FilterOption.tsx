@@ -9,8 +9,6 @@ import { Touchable } from '../../components/Touchable';
 import { formatCount } from '../../domain/pluralize';
 import { EMPTY_MESSAGES, type WidgetContent } from '../../widget/widgetContent';
 
-const PREVIEW_ROW_COUNT = 2;
-
 interface FilterOptionProps {
   label: string;
   description: string;
@@ -19,11 +17,13 @@ interface FilterOptionProps {
   onSelect: () => void;
 }
 
+/** Shows the first task of each assignee, because the leading rows of All and Mine are the same. */
 function FilterPreview({ rows, emptyReason }: WidgetContent): ReactElement {
-  const hiddenCount = rows.length - PREVIEW_ROW_COUNT;
+  const sampleRows = rows.filter((row, index) => row.assignee !== rows[index - 1]?.assignee);
+  const hiddenCount = rows.length - sampleRows.length;
   return (
     <View className="mt-3 gap-1.5 rounded-field bg-background px-3 py-2.5">
-      {rows.slice(0, PREVIEW_ROW_COUNT).map(({ taskId, title, assignee }) => (
+      {sampleRows.map(({ taskId, title, assignee }) => (
         <View key={taskId} className="flex-row items-center gap-2">
           <View className="size-4 rounded-full border-[1.5px] border-outline" />
           <Text variant="secondary" numberOfLines={1} className="flex-1">
