@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { clearInitialURL } from 'expo-linking';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { useServices } from '../hooks/useApp';
@@ -34,6 +35,8 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactElement
   const [isReady, setIsReady] = useState(false);
 
   function markReady(): void {
+    // The process can outlive the activity, and the next launch would open the same link again.
+    clearInitialURL();
     setIsReady(true);
     onReady();
   }
