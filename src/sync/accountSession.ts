@@ -5,7 +5,7 @@ import type { AccountServices, PendingSignIn } from '../services/account';
 import type { PushService } from '../services/notifications';
 import type { SyncServices } from '../services/services';
 import { clearSession, clearSessionKeepingTasks } from '../store/sessionTransitions';
-import { selectIsOffline } from '../store/syncSelectors';
+import { selectHasLostCredentials, selectIsOffline } from '../store/syncSelectors';
 import type { Client } from './client';
 import { applyTimeout } from './timeout';
 
@@ -95,7 +95,9 @@ export async function signOut(context: AccountContext): Promise<void> {
 /** Deletes the account, saved or not. The sync engine then starts a new solo list. */
 export async function deleteAccount(context: AccountContext): Promise<DeletionResult> {
   const { client, services } = context;
-  if (client.listStore.getState().session.account?.method === 'apple') {
+  const state = client.listStore.getState();
+  // A retry after a lost response has no user left to reauthenticate.
+  if (state.session.account?.method === 'apple' && !selectHasLostCredentials(state)) {
     // Revoking needs an authorization code, and Apple's expire after five minutes.
     const credential = await services.identityProvider.requestCredential('apple');
     if (credential === null) return 'cancelled';

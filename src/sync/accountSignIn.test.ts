@@ -137,6 +137,16 @@ test('names the partner whom a sign-in leaves behind', async () => {
   expect(result).toMatchObject({ kind: 'listInUse', partnerName: 'Sam' });
 });
 
+test('keeps a task that is added during a slow sign-in from an empty list', async () => {
+  const context = await startAccountDevice();
+  context.mockAccountOwner(SAVED_MEMBER_ID);
+  context.services.accountApi.deleteAccount.mockImplementation(() => context.addTask('Buy milk'));
+
+  await continueWithProvider(context, 'google', 'signIn');
+
+  expect(await context.readServerTitles(SAVED_MEMBER_ID)).toEqual(['Buy milk']);
+});
+
 test('rejects as unreachable without a wait on a first launch offline', async () => {
   const context = await startAccountDevice({ isConnected: false });
   const recordError = jest.fn();

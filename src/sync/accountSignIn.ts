@@ -87,7 +87,8 @@ async function finishSignIn(
     await context.client.sync.runWhileStopped(pendingSignIn.activateUser);
     return { kind: 'signedIn' };
   }
-  if (!selectIsListInUse(state)) return resumeFlow('discard');
+  // `merge` keeps a task that the user adds while the switch waits for the server.
+  if (!selectIsListInUse(state)) return resumeFlow('merge');
   const partner = selectHasLostCredentials(state) ? null : state.session.partner;
   return {
     kind: 'listInUse',

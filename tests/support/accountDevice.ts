@@ -2,6 +2,7 @@ import type { Account } from '../../src/domain/account';
 import { selectOpenTasks } from '../../src/store/taskSelectors';
 import type { SignInPrompt, SignInResult } from '../../src/sync/accountSignIn';
 import { createClient, type Client } from '../../src/sync/client';
+import { createTaskFields } from './factories';
 import { createFakeAccountServices, createPendingSignIn } from './fakeAccountServices';
 import { createFakeDevice } from './fakeDevice';
 import { createFakeNotificationServices } from './fakeNotificationServices';
@@ -43,9 +44,7 @@ export async function startAccountDevice({
   if (account) device.user.setValue({ id: DEVICE_MEMBER_ID, account });
 
   async function addTask(title: string) {
-    client.commands.addTasks([
-      { title, notes: null, assignee: 'either', repeat: null, isAlternating: false },
-    ]);
+    client.commands.addTasks([createTaskFields({ title })]);
     await jest.advanceTimersByTimeAsync(1);
   }
 

@@ -2,7 +2,7 @@ import { EMAIL_CODE_LIFETIME_MS } from '../../../src/domain/accountEmailCode';
 import { MINUTE_MS } from '../../../src/domain/time';
 import type { EmailContent } from './mailer';
 
-const INSTRUCTION = `Enter it in the app. It works once, for ${EMAIL_CODE_LIFETIME_MS / MINUTE_MS} minutes.`;
+const INSTRUCTION = `Enter it in the app to continue. It works once, and expires in ${EMAIL_CODE_LIFETIME_MS / MINUTE_MS} minutes.`;
 const WARNING =
   'Don’t share this code with anyone. If you didn’t ask for it, you can ignore this email.';
 

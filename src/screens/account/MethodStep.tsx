@@ -39,11 +39,11 @@ export function MethodStep({ variant, flow, children }: MethodStepProps): ReactE
   const isBusy = runningName !== null;
   return (
     <>
-      <View className="grow justify-center pb-6">
+      <View className="grow justify-center pb-3">
         <EmptyState {...INTRODUCTIONS[variant]} />
-        <FailureMessage failure={flow.prompt ? null : failure} />
       </View>
-      <View className="mb-2 gap-2.5">
+      <FailureMessage failure={flow.prompt ? null : failure} />
+      <View className="mb-2 mt-3 gap-2.5">
         {PROVIDERS.map((provider) => (
           <MethodButton
             key={provider}
@@ -55,7 +55,8 @@ export function MethodStep({ variant, flow, children }: MethodStepProps): ReactE
         ))}
         <MethodButton method="email" onPress={() => flow.showStep('address')} isDisabled={isBusy} />
       </View>
-      {children}
+      {/* The height of two links keeps the buttons in place when the variant changes. */}
+      <View className="min-h-[96px]">{children}</View>
     </>
   );
 }

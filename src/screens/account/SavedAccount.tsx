@@ -31,7 +31,6 @@ function MethodCard({ account: { method, email } }: { account: Account }): React
           </Text>
         )}
       </View>
-      <Icon name="check-circle" color="success" />
     </Card>
   );
 }
