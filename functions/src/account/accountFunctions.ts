@@ -1,3 +1,4 @@
+import { onDocumentUpdated } from 'firebase-functions/firestore';
 import type { CallableOptions } from 'firebase-functions/https';
 
 import {
@@ -5,10 +6,11 @@ import {
   emailCodeRequestSchema,
   verifyEmailCodeRequestSchema,
 } from '../../../src/domain/accountRequests';
-import { defineCallable, type Callable, type CallableDependencies } from '../callable';
+import { defineCallable, type CallableDependencies } from '../callable';
 import { deleteAccount } from './deleteAccount';
 import type { EmailCodeDependencies } from './emailCodes';
 import type { Mailer } from './mailer';
+import { releasePushToken } from './releasePushToken';
 import { requestEmailCode } from './requestEmailCode';
 import { verifyEmailCode } from './verifyEmailCode';
 
@@ -20,7 +22,7 @@ export interface EmailServices extends Pick<EmailCodeDependencies, 'getEmailCode
 
 export function createAccountFunctions(
   dependencies: CallableDependencies & EmailServices,
-): Record<'requestEmailCode' | 'verifyEmailCode' | 'deleteAccount', Callable<unknown>> {
+): Record<string, unknown> {
   const emailOptions = { secrets: dependencies.emailSecrets };
   return {
     requestEmailCode: defineCallable(
@@ -37,6 +39,10 @@ export function createAccountFunctions(
     ),
     deleteAccount: defineCallable(dependencies, deleteAccountRequestSchema, (request, caller) =>
       deleteAccount(dependencies, caller.userId, request),
+    ),
+    releasePushToken: onDocumentUpdated(
+      'members/{memberId}',
+      ({ data: change }) => change && releasePushToken(dependencies.firestore, change),
     ),
   };
 }
