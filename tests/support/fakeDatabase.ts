@@ -20,20 +20,20 @@ export function createFakeDatabase(server: FakeServer, network: FakeNetwork): Li
         emit(wasFirst);
       });
     }
-    function reconnect() {
+    function reopenConnection() {
       isFirst = true;
       scheduleEmit();
     }
     const subscriptions = [
       server.subscribeToChanges(scheduleEmit),
       network.pausedListeners.subscribe(scheduleEmit),
-      network.subscribeToReachability(reconnect),
+      network.subscribeToReachability(reopenConnection),
     ];
-    reconnectHandlers.add(reconnect);
+    reconnectHandlers.add(reopenConnection);
     return () => {
       isActive = false;
       for (const unsubscribe of subscriptions) unsubscribe();
-      reconnectHandlers.delete(reconnect);
+      reconnectHandlers.delete(reopenConnection);
     };
   }
 
