@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { connectAdmin } from '../../dev/adminConnection';
+import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
 import { addSampleHistory, addSampleTasks } from '../../dev/sampleData/sampleList';
+import { writeRecords } from '../../dev/sampleData/serverRecords';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import { openTab, seedList, test, type OpenDevice, type SeedOptions } from '../support/preview';
 import {
@@ -10,9 +13,6 @@ import {
   LONGEST_TITLE,
   SCREENSHOT_DEVICE,
 } from './capture';
-import { connectAdmin } from '../../dev/adminConnection';
-import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
-import { writeRecords } from '../../dev/sampleData/serverRecords';
 
 async function openDone(openDevice: OpenDevice, options?: SeedOptions) {
   const page = await openDevice(SCREENSHOT_DEVICE);

@@ -5,6 +5,7 @@ import { Avatar } from '../../components/Avatar';
 import { RowHighlight } from '../../components/RowHighlight';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
+import { getActorLabel } from '../../domain/actorLabel';
 import { describeActor } from '../../domain/attribution';
 import { formatRelativeDatePhrase, formatTime } from '../../domain/dateLabel';
 import { getLocalTime } from '../../domain/localDate';
@@ -15,10 +16,11 @@ import { useDisplayName, usePartnerName } from '../../hooks/useMembers';
 import { useToday } from '../../hooks/useToday';
 import type { DoneEntry } from '../../store/doneSelectors';
 import { useTheme } from '../../theme/useTheme';
-import { getActorLabel } from '../../domain/actorLabel';
 
 /** Untick wraps below the text when it would leave less than this, at the default text size. */
 const MIN_TEXT_WIDTH_PX = 110;
+const MAX_TITLE_LINE_COUNT = 3;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface DoneRowProps {
   entry: DoneEntry;
@@ -49,6 +51,9 @@ export function DoneRow(props: DoneRowProps): ReactElement {
   const actorLabel = getActorLabel(completedBy, partnerName);
   const timeLabel = formatTime(getLocalTime(completedAt, timeZone), is24HourFormat);
   const returnLabel = describeReturn(entry, today);
+  const dateLabels = [timeLabel, returnLabel].flatMap(
+    (label) => label?.replaceAll(' ', NO_BREAK_SPACE) ?? [],
+  );
   return (
     <View
       className="mb-rowGap min-h-row flex-row items-center gap-3 rounded-row bg-surface pl-3"
@@ -60,18 +65,20 @@ export function DoneRow(props: DoneRowProps): ReactElement {
         member={completedBy}
         size="large"
       />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 pr-card">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 py-1 pr-card">
         <View
           ref={ref}
           accessible
           aria-label={`${task.title}, done by ${describeActor(completedBy, partnerName)}, ${timeLabel}`}
           accessibilityHint={returnLabel}
-          className="shrink grow py-2.5"
+          className="shrink grow py-1.5"
           style={{ flexBasis: MIN_TEXT_WIDTH_PX * fontScale }}
         >
-          <Text variant="row">{task.title}</Text>
+          <Text variant="row" numberOfLines={Math.ceil(MAX_TITLE_LINE_COUNT * fontScale)}>
+            {task.title}
+          </Text>
           <Text variant="caption" color="textSecondary">
-            {[actorLabel, timeLabel, returnLabel].filter(Boolean).join(' · ')}
+            {[actorLabel, ...dateLabels].join(' · ')}
           </Text>
         </View>
         {isRevertible && (

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { getActorLabel } from '../../domain/actorLabel';
 import { describeWeek, formatWeekTotal, type WeekSummary } from '../../domain/weekSummary';
 import { useListState } from '../../hooks/useApp';
 import { usePartnerName } from '../../hooks/useMembers';
 import { selectWeekSummary } from '../../store/weekSelectors';
-import { getActorLabel } from '../../domain/actorLabel';
 import { ACTOR_COLOR_CLASSES, WeekChart } from './WeekChart';
 
 function WeekLegend({ summary }: { summary: WeekSummary }): ReactElement {

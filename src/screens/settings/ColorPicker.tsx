@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -8,6 +8,7 @@ import { getInitial } from '../../domain/memberLabel';
 import { MEMBER_COLORS } from '../../theme/colors';
 import { SIZES } from '../../theme/scales';
 import { useTheme } from '../../theme/useTheme';
+import { getColumnCount } from './optionGrid';
 import { RadioGrid } from './RadioGrid';
 
 interface ColorPickerProps {
@@ -34,15 +35,19 @@ export function ColorPicker({
   onChange,
 }: ColorPickerProps): ReactElement {
   const { colorScheme, colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const columnCount = getColumnCount(MEMBER_COLORS.length, SIZES.touchTarget, width);
+  // Where six touch targets do not fit in one row, the swatches widen to fill two.
+  const widthClass = columnCount < MEMBER_COLORS.length ? 'mx-1 self-stretch' : 'w-touchTarget';
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-baseline justify-between gap-3">
-        <Text className="shrink">{label}</Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text className="max-w-full">{label}</Text>
         <Text aria-hidden variant="secondary" color="textSecondary">
           {MEMBER_COLORS[colorIndex]?.name}
         </Text>
       </View>
-      <RadioGrid accessibilityLabel={label} minColumnWidthPx={SIZES.touchTarget}>
+      <RadioGrid accessibilityLabel={label} columnCount={columnCount}>
         {MEMBER_COLORS.map((memberColor, index) => {
           const color = memberColor[colorScheme];
           const isSelected = index === colorIndex;
@@ -58,7 +63,7 @@ export function ColorPicker({
               className="items-center"
             >
               <View
-                className="size-touchTarget rounded-full border-2 p-0.5"
+                className={`h-touchTarget rounded-full border-2 p-0.5 ${widthClass}`}
                 style={{ borderColor: isSelected ? color : colors.surface }}
               >
                 <View

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -7,6 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useFeedback } from '../../hooks/useApp';
 import { useDisplayName, usePartnerName } from '../../hooks/useMembers';
+import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/typography';
 import { DisplayNameField } from '../shared/DisplayNameField';
 import { useDisplayNameForm } from '../shared/useDisplayNameForm';
 
@@ -21,6 +22,8 @@ export function DisplayNameSheet({ isVisible, onClose }: DisplayNameSheetProps):
   const form = useDisplayNameForm();
   const displayName = useDisplayName();
   const partnerName = usePartnerName();
+  const isTextLarge = useWindowDimensions().fontScale > FIXED_LAYOUT_FONT_SCALE;
+  const buttonClass = isTextLarge ? '' : 'flex-1';
 
   function submitName(): void {
     const savedName = form.saveName();
@@ -47,14 +50,9 @@ export function DisplayNameSheet({ isVisible, onClose }: DisplayNameSheetProps):
           </View>
         </View>
         <DisplayNameField form={form} autoFocus onSubmitEditing={submitName} />
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            label="Cancel"
-            variant="tonal"
-            onPress={cancelEditing}
-            className="min-w-28 grow"
-          />
-          <Button label="Save" onPress={submitName} className="min-w-28 grow" />
+        <View className={`gap-2 ${isTextLarge ? 'flex-col-reverse' : 'flex-row'}`}>
+          <Button label="Cancel" variant="tonal" onPress={cancelEditing} className={buttonClass} />
+          <Button label="Save" onPress={submitName} className={buttonClass} />
         </View>
       </View>
     </Sheet>

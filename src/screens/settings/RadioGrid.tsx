@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SPACING } from '../../theme/scales';
-import { getColumnCount, GRID_INSET_PX } from './optionGrid';
+import { GRID_INSET_PX } from './optionGrid';
 
 interface RadioGridProps {
   accessibilityLabel: string;
-  minColumnWidthPx: number;
+  columnCount: number;
   /** The radio buttons, each with a key. */
   children: ReactElement[];
 }
 
-/** A radio group inside a `Card`. It wraps where a single row would squeeze its options. */
+/** A radio group in equal columns, inside a `Card`. */
 export function RadioGrid({
   accessibilityLabel,
-  minColumnWidthPx,
+  columnCount,
   children,
 }: RadioGridProps): ReactElement {
-  const { width } = useWindowDimensions();
-  const columnCount = getColumnCount(children.length, minColumnWidthPx, width);
   // Rounded down: with widths that sum to exactly 100%, a rounding error can wrap the last cell.
   const columnPercentage = Math.floor(999 / columnCount) / 10;
   return (

@@ -7,6 +7,7 @@ import { SegmentedControl, type SegmentOption } from '../../components/Segmented
 import type { Preferences } from '../../domain/preferences';
 import { useClient, usePreferences } from '../../hooks/useApp';
 import { THEMES } from '../../theme/palettes';
+import { getColumnCount } from './optionGrid';
 import { RadioGrid } from './RadioGrid';
 import { ThemeOption } from './ThemeOption';
 
@@ -22,12 +23,13 @@ const MODE_OPTIONS: SegmentOption<Preferences['mode']>[] = [
 export function ThemeSettings(): ReactElement {
   const { preferencesStore } = useClient();
   const { themeIndex, mode } = usePreferences();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = getColumnCount(THEMES.length, MIN_OPTION_WIDTH_PX * fontScale, width);
   return (
     <View>
       <SectionLabel label="Theme" />
-      <Card className="gap-2">
-        <RadioGrid accessibilityLabel="Theme" minColumnWidthPx={MIN_OPTION_WIDTH_PX * fontScale}>
+      <Card hasPadding={false} className="gap-2 px-card py-3">
+        <RadioGrid accessibilityLabel="Theme" columnCount={columnCount}>
           {THEMES.map((theme, index) => (
             <ThemeOption
               key={theme.name}
@@ -37,12 +39,14 @@ export function ThemeSettings(): ReactElement {
             />
           ))}
         </RadioGrid>
-        <SegmentedControl
-          accessibilityLabel="Mode"
-          options={MODE_OPTIONS}
-          value={mode}
-          onChange={(selectedMode) => preferencesStore.setState({ mode: selectedMode })}
-        />
+        <View className="-mx-1">
+          <SegmentedControl
+            accessibilityLabel="Mode"
+            options={MODE_OPTIONS}
+            value={mode}
+            onChange={(selectedMode) => preferencesStore.setState({ mode: selectedMode })}
+          />
+        </View>
       </Card>
     </View>
   );
