@@ -7,6 +7,7 @@ import { connectEmulators } from '../../dev/connectEmulators';
 import { FIRESTORE_PORT, LOOPBACK_HOST } from '../../dev/endpoints';
 import type { TaskFields } from '../../src/domain/operation';
 import { parseRepeatPhrase } from '../../src/domain/repeatPhrase';
+import { taskSchema, type Task } from '../../src/domain/task';
 import { SECOND_MS } from '../../src/domain/time';
 import { createAuthService } from '../../src/services/firebase/authService';
 import type { FirebaseConnection } from '../../src/services/firebase/connection';
@@ -18,6 +19,7 @@ import type { ListState } from '../../src/store/listState';
 import { selectAuthorizedScope, selectIsSynced } from '../../src/store/syncSelectors';
 import { createClient, type Client } from '../../src/sync/client';
 import { waitForState } from '../../src/sync/timeout';
+import { createTaskFields } from './factories';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import { createFakeServer } from './fakeServer';
 import { startTcpProxy, type TcpProxy } from './tcpProxy';
@@ -51,6 +53,8 @@ export interface EmulatorDevice extends Launch, DeviceHandles {
   waitUntil(predicate: (state: ListState) => boolean, timeoutMs?: number): Promise<void>;
   /** Waits until the task listener is running and the server has every local change. */
   waitUntilSynced(): Promise<void>;
+  /** Waits until the device has the server's copy of `taskId`, at `minVersion` or later. */
+  waitForTask(taskId: string, minVersion?: number): Promise<Task>;
   /** Switches airplane mode: the network state that the device reports, and `proxy`. */
   setConnected(isConnected: boolean): void;
   /** Ends the app as a killed process would. The storage and the signed-in user stay. */
@@ -77,6 +81,12 @@ function createLaunch(deviceServices: SyncServices, firestorePort: number): Laun
   return { connection, services, client: createClient(services) };
 }
 
+function describeDevice(device: EmulatorDevice): string {
+  const { user, session, queue, cursors, taskBatchCount, isServerReachable } = device.getState();
+  const state = { user, session, queue, cursors, taskBatchCount, isServerReachable };
+  return JSON.stringify({ ...state, reportedErrors: device.reportedErrors.map(String) });
+}
+
 /** Creates a fresh install that has not been started. The caller must `close` it. */
 export async function createEmulatorDevice(): Promise<EmulatorDevice> {
   const { services, network, ...handles } = createFakeDevice(createFakeServer(), 'emulator');
@@ -94,16 +104,15 @@ export async function createEmulatorDevice(): Promise<EmulatorDevice> {
       return scope;
     },
     addTask(text, fields) {
-      const defaults = { notes: null, assignee: 'either', isAlternating: false } as const;
-      const taskFields = { ...defaults, ...parseRepeatPhrase(text), ...fields };
+      const taskFields = createTaskFields({ ...parseRepeatPhrase(text), ...fields });
       const [taskId] = device.client.commands.addTasks([taskFields]);
       if (taskId === undefined) throw new Error(`addTasks returned no id for "${text}"`);
       return taskId;
     },
     async waitUntil(predicate, timeoutMs = WAIT_TIMEOUT_MS) {
       if (await waitForState(device.client.listStore, predicate, timeoutMs)) return;
-      const errors = device.reportedErrors.map(String).join('; ');
-      throw new Error(`${String(predicate)} is false after ${timeoutMs} ms. Reported: [${errors}]`);
+      const summary = describeDevice(device);
+      throw new Error(`${String(predicate)} is false after ${timeoutMs} ms: ${summary}`);
     },
     waitUntilSynced: () =>
       device.waitUntil(
@@ -113,6 +122,12 @@ export async function createEmulatorDevice(): Promise<EmulatorDevice> {
           state.cursors !== null &&
           state.taskBatchCount > 0,
       ),
+    async waitForTask(taskId, minVersion = 1) {
+      await device.waitUntil(
+        (state) => (state.confirmedTasks.get(taskId)?.version ?? 0) >= minVersion,
+      );
+      return taskSchema.parse(device.getState().confirmedTasks.get(taskId));
+    },
     setConnected(isConnected) {
       proxy.setMode(isConnected ? 'forwarding' : 'refusing');
       network.setConnected(isConnected);
@@ -133,8 +148,8 @@ export async function createEmulatorDevice(): Promise<EmulatorDevice> {
       await device.client.start();
     },
     async close() {
-      await device.stop();
-      await proxy.close();
+      // `deleteApp` waits for a commit in progress, which on a silent connection ends with `proxy`.
+      await Promise.all([device.stop(), proxy.close()]);
     },
   };
   return device;

@@ -14,23 +14,14 @@ import {
   taskDocumentSchema,
 } from '../../domain/documents';
 import type { Operation } from '../../domain/operation';
-import { applyOperation } from '../../domain/reducer/applyOperation';
 import { getRequiredEventId } from '../../domain/reducer/completion';
-import type { OperationContext } from '../../domain/reducer/taskChange';
+import { planCommit, type CommitInput } from '../../domain/reducer/planCommit';
 import { ServerError } from '../../domain/serverError';
-import type { Task } from '../../domain/task';
 import type { CommitResult, Scope } from '../server';
 import { getFirebaseErrorCode } from './errors';
 
 /** The rules compare `version` before the SDK's precondition does, hence `permission-denied`. */
 const CONFLICT_CODES = ['permission-denied', 'failed-precondition', 'already-exists', 'aborted'];
-
-interface CommitInput {
-  task: Task | null;
-  /** The operation's own event, which exists only if an earlier attempt committed. */
-  event: ChangeEvent | null;
-  context: OperationContext;
-}
 
 async function readCommitInput(
   firestore: Firestore,
@@ -60,13 +51,13 @@ async function readCommitInput(
 function writeOperation(
   firestore: Firestore,
   transaction: Transaction,
-  { task, event, context }: CommitInput,
+  input: CommitInput,
   operation: Operation,
 ): CommitResult {
-  const result = event === null ? applyOperation(task, operation, context) : null;
-  if (result === null) return { task, event };
+  const result = planCommit(input, operation);
+  if (result === null) return { task: input.task, event: input.event };
 
-  const listReference = doc(firestore, 'lists', context.listId);
+  const listReference = doc(firestore, 'lists', input.context.listId);
   const syncedAt = serverTimestamp();
   transaction.set(doc(listReference, 'tasks', result.task.id), { ...result.task, syncedAt });
   transaction.set(doc(listReference, 'events', result.event.id), { ...result.event, syncedAt });

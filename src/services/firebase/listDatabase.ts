@@ -6,8 +6,8 @@ import {
   getDocsFromServer,
   onSnapshot,
   query,
+  runTransaction,
   Timestamp,
-  updateDoc,
   where,
   type DocumentSnapshot,
   type Firestore,
@@ -17,7 +17,7 @@ import type { z } from 'zod';
 
 import { COMPLETION_EVENT_KINDS } from '../../domain/changeEvent';
 import { eventDocumentSchema, taskDocumentSchema } from '../../domain/documents';
-import { memberSchema, type Member } from '../../domain/member';
+import { memberSchema, type Member, type MemberProfile } from '../../domain/member';
 import type { CrashReporter, Unsubscribe } from '../platform';
 import type { ListDatabase, LoadedList, MemberObserver, Observer, Scope } from '../server';
 import { commitOperation } from './commitOperation';
@@ -30,6 +30,8 @@ export function createListDatabase(
   firestore: Firestore,
   crashReporter: CrashReporter,
 ): ListDatabase {
+  let reconnectCount = 0;
+
   function parseDocuments<Value>(snapshots: DocumentSnapshot[], schema: z.ZodType<Value>): Value[] {
     return snapshots.flatMap((snapshot) => {
       const result = schema.safeParse(snapshot.data());
@@ -67,7 +69,7 @@ export function createListDatabase(
     );
   }
 
-  async function loadList(scope: Scope, sinceMs: number): Promise<LoadedList> {
+  async function readList(scope: Scope, sinceMs: number): Promise<LoadedList> {
     const isClosed = where('status', 'in', ['done', 'deleted']);
     const [openTasks, closedTasks, events, members] = await Promise.all([
       getDocsFromServer(queryOpenTasks(scope.listId)),
@@ -80,6 +82,17 @@ export function createListDatabase(
       events: parseDocuments(events.docs, eventDocumentSchema),
       partner: findPartner(members.docs, scope),
     };
+  }
+
+  /** A reconnect fails the reads in progress as offline, so the load then starts again. */
+  async function loadList(scope: Scope, sinceMs: number): Promise<LoadedList> {
+    const initialReconnectCount = reconnectCount;
+    try {
+      return await readList(scope, sinceMs);
+    } catch (error) {
+      if (reconnectCount === initialReconnectCount) throw error;
+      return loadList(scope, sinceMs);
+    }
   }
 
   function subscribeToChanges<Value>(
@@ -124,6 +137,25 @@ export function createListDatabase(
     });
   }
 
+  /**
+   * A transaction bypasses the SDK's cache. After `updateDoc`, a listener emits the unconfirmed
+   * change, and one that is still starting can report the document as missing.
+   */
+  async function updateProfile(memberId: string, changes: Partial<MemberProfile>): Promise<void> {
+    const reference = doc(firestore, 'members', memberId);
+    await runTransaction(
+      firestore,
+      (transaction) => Promise.resolve(transaction.update(reference, changes)),
+      { maxAttempts: 1 },
+    );
+  }
+
+  async function reopenConnection(): Promise<void> {
+    reconnectCount += 1;
+    // The SDK runs calls in order. A read that started between these two would fail as offline.
+    await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
+  }
+
   return {
     commitOperation: (scope, operation) =>
       runRequest('commitOperation', () => commitOperation(firestore, scope, operation)),
@@ -135,11 +167,7 @@ export function createListDatabase(
     subscribeToMember,
     subscribeToPartner,
     updateProfile: (memberId, changes) =>
-      runRequest('updateProfile', () => updateDoc(doc(firestore, 'members', memberId), changes)),
-    reconnect: () =>
-      runRequest('reconnect', async () => {
-        await disableNetwork(firestore);
-        await enableNetwork(firestore);
-      }),
+      runRequest('updateProfile', () => updateProfile(memberId, changes)),
+    reconnect: () => runRequest('reconnect', reopenConnection),
   };
 }
