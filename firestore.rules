@@ -6,12 +6,16 @@ rules_version = '2';
 //
 // The fields repeat the schemas in src/domain, and the task changes repeat src/domain/reducer.
 // Reading a missing field is an error, which denies the request.
+//
+// Firestore evaluates at most 1,000 expressions for a task and its event together.
+// tests/rules/expressionBudget.test.ts holds them to 750.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isUser(userId) {
       return request.auth != null && request.auth.uid == userId;
     }
 
+    // `size()` counts UTF-16 code units, like the limits in src/domain/limits.ts.
     function isText(value, maxLength) {
       return value is string && value.size() > 0 && value.size() <= maxLength;
     }
@@ -113,19 +117,17 @@ service cloud.firestore {
           && task.syncedAt == request.time
           && isAssignable(task.assignee)
           && hasValidStatus(task)
-          && (task.repeatMode == 'none' ? hasNoSchedule(task) : hasValidSchedule(task))
-          && (event.kind in ['completed', 'uncompleted'] || hasNoCompletionFields(event))
-          && (resource == null ? isValidAdd(task, event) : isValidUpdate(resource.data, task, event));
+          && (task.repeatMode == 'none' ? hasNoSchedule(task) : hasValidOccurrence(task))
+          && (event.kind in ['completed', 'uncompleted'] || hasNoCompletionData(event))
+          && (resource == null
+            ? isValidAdd(task, event)
+            : isValidUpdate(resource.data, task, event));
       }
 
       // What holds for every task.
 
       function isAssignable(assignee) {
         return assignee == 'either' || assignee in getMemberIds();
-      }
-
-      function hasValidText(task) {
-        return isText(task.title, 200) && (task.notes == null || isText(task.notes, 2000));
       }
 
       function hasValidStatus(task) {
@@ -150,26 +152,37 @@ service cloud.firestore {
         });
       }
 
-      function hasValidSchedule(task) {
-        return task.repeatMode in ['calendar', 'afterDone']
-          && task.repeatUnit in ['day', 'week', 'month']
-          && isInteger(task.repeatInterval, 1, 99)
-          && (task.repeatWeekdays == null || isWeekdayList(task.repeatWeekdays))
-          && (task.repeatMonthDay == null || isInteger(task.repeatMonthDay, 1, 31))
-          && isDate(task.repeatAnchorDate)
-          && isDate(task.nextDueAt)
+      function hasValidOccurrence(task) {
+        return isDate(task.nextDueAt)
           && (task.postponedUntil == null || isDate(task.postponedUntil))
           && (task.skippedOccurrenceDate == null || isDate(task.skippedOccurrenceDate))
           && task.isAlternating is bool;
       }
 
+      // What only an add or an edit can write, so no other kind of event checks it.
+
+      function hasValidContent(task) {
+        return isText(task.title, 200)
+          && (task.notes == null || isText(task.notes, 2000))
+          && (task.repeatMode == 'none' || hasValidRepeatRule(task));
+      }
+
+      function hasValidRepeatRule(task) {
+        return task.repeatMode in ['calendar', 'afterDone']
+          && task.repeatUnit in ['day', 'week', 'month']
+          && isInteger(task.repeatInterval, 1, 99)
+          && (task.repeatWeekdays == null || isWeekdayList(task.repeatWeekdays))
+          && (task.repeatMonthDay == null || isInteger(task.repeatMonthDay, 1, 31))
+          && isDate(task.repeatAnchorDate);
+      }
+
       function isWeekdayList(value) {
-        return value is list && isInteger(value.size(), 1, 7) && value.hasOnly([0, 1, 2, 3, 4, 5, 6]);
+        return value.hasOnly([0, 1, 2, 3, 4, 5, 6]) && isInteger(value.size(), 1, 7);
       }
 
       // What each kind of event does to its task.
 
-      function hasNoCompletionFields(event) {
+      function hasNoCompletionData(event) {
         return hasFields(event, {
           'cancelsEventId': null, 'reinstatesEventId': null, 'previous': null, 'superseded': null
         });
@@ -179,7 +192,7 @@ service cloud.firestore {
         return event.kind == 'added'
           // The field count of `taskSchema`. Each of those fields is read, so no other one fits.
           && task.size() == 30
-          && hasValidText(task)
+          && hasValidContent(task)
           && hasNoCompletion(task)
           && hasFields(task, {
             'id': event.taskId,
@@ -197,47 +210,25 @@ service cloud.firestore {
       }
 
       function isValidUpdate(before, task, event) {
-        // The fields that any kind of event can change. Each has its own check.
-        let changedKeys = task.diff(before).affectedKeys().difference([
+        // `keys` has the changed fields, less those that any kind of event can change.
+        let keys = task.diff(before).affectedKeys().difference([
           'version', 'lastEventId', 'syncedAt', 'updatedAt', 'fieldUpdatedAt',
           'status', 'completedBy', 'completedAt', 'assignee', 'isAlternating'
         ].toSet());
+        let kind = event.kind;
         return task.version == before.version + 1
           && hasValidUpdateTimes(before, task, event)
-          && isValidAssigneeChange(before, task, event)
-          && changedKeys.hasOnly(getChangeableKeys(event.kind))
+          && isValidAssigneeChange(before, task, kind)
           && (
-            event.kind == 'completed' && isValidComplete(before, task, event)
-            || event.kind == 'uncompleted' && isValidUncomplete(before, task, event)
-            || event.kind in ['edited', 'assigned'] && isValidEdit(before, task)
-            || event.kind == 'deleted' && task.deletedAt == event.at
-            || event.kind == 'restored' && before.deletedAt != null && task.deletedAt == null
-            || event.kind == 'skipped' && task.skippedOccurrenceDate == before.nextDueAt
-            || event.kind == 'unskipped' && task.nextDueAt == before.skippedOccurrenceDate
-            || event.kind == 'postponed' && task.nextDueAt == before.nextDueAt
+            kind in ['edited', 'assigned'] && isValidEdit(keys, before, task)
+            || kind == 'completed' && isValidComplete(keys, before, task, event)
+            || kind == 'uncompleted' && isValidUncomplete(keys, before, task, event)
+            || kind == 'deleted' && keys.hasOnly(['deletedAt']) && task.deletedAt == event.at
+            || kind == 'restored' && keys == ['deletedAt'].toSet() && task.deletedAt == null
+            || kind == 'skipped' && isValidSkip(keys, before, task)
+            || kind == 'unskipped' && isValidSkip(keys, task, before)
+            || kind == 'postponed' && keys.hasOnly(['postponedUntil'])
           );
-      }
-
-      function getChangeableKeys(kind) {
-        let occurrenceKeys = ['nextDueAt', 'postponedUntil', 'skippedOccurrenceDate'];
-        let completionKeys = occurrenceKeys.concat([
-          'completionId', 'completedOccurrenceDate', 'lastDoneBy', 'lastDoneAt'
-        ]);
-        let editKeys = completionKeys.concat([
-          'title', 'notes', 'repeatMode', 'repeatUnit', 'repeatInterval', 'repeatWeekdays',
-          'repeatMonthDay', 'repeatAnchorDate'
-        ]);
-        return {
-          'completed': completionKeys.concat(['deletedAt']),
-          'uncompleted': completionKeys,
-          'edited': editKeys,
-          'assigned': editKeys,
-          'deleted': ['deletedAt'],
-          'restored': ['deletedAt'],
-          'skipped': occurrenceKeys,
-          'unskipped': occurrenceKeys,
-          'postponed': ['postponedUntil']
-        }[kind];
       }
 
       function hasValidUpdateTimes(before, task, event) {
@@ -247,38 +238,56 @@ service cloud.firestore {
           && times.values().hasOnly(before.fieldUpdatedAt.values().concat([event.at]));
       }
 
-      function isValidAssigneeChange(before, task, event) {
+      // The assignee changes without `assigned` only when a turn passes or the assignee has left.
+      function isValidAssigneeChange(before, task, kind) {
         return task.assignee == before.assignee
-          ? event.kind != 'assigned'
-          : event.kind == 'assigned'
-            || before.isAlternating && event.kind in ['completed', 'uncompleted']
+          ? kind != 'assigned'
+          : kind == 'assigned'
+            || before.isAlternating && kind in ['completed', 'uncompleted']
             || task.assignee == 'either' && !isAssignable(before.assignee);
       }
 
       // A one-off task with a completion is done, so removing the repeat rule must also remove the
       // last occurrence's completion. It could be the partner's.
-      function isValidEdit(before, task) {
+      function isValidEdit(keys, before, task) {
         let isRepeatRemoved = before.repeatMode != 'none' && task.repeatMode == 'none';
-        return hasValidText(task)
+        return keys.hasOnly([
+            'title', 'notes', 'repeatMode', 'repeatUnit', 'repeatInterval', 'repeatWeekdays',
+            'repeatMonthDay', 'repeatAnchorDate',
+            'nextDueAt', 'postponedUntil', 'skippedOccurrenceDate',
+            'completionId', 'completedOccurrenceDate', 'lastDoneBy', 'lastDoneAt'
+          ])
+          && hasValidContent(task)
           && (isRepeatRemoved ? hasNoCompletion(task) : hasSameCompletion(task, before));
       }
 
+      function isValidSkip(keys, unskippedTask, skippedTask) {
+        return keys.hasOnly(['nextDueAt', 'postponedUntil', 'skippedOccurrenceDate'])
+          && skippedTask.skippedOccurrenceDate == unskippedTask.nextDueAt;
+      }
+
       // An uncomplete restores `previous` or `superseded`, so both must be true copies.
-      function isValidComplete(before, task, event) {
-        return task.completionId == event.id
+      function isValidComplete(keys, before, task, event) {
+        return keys.hasOnly([
+            'nextDueAt', 'postponedUntil', 'skippedOccurrenceDate', 'deletedAt',
+            'completionId', 'completedOccurrenceDate', 'lastDoneBy', 'lastDoneAt'
+          ])
+          && task.completionId == event.id
           && task.lastDoneBy == request.auth.uid
           && task.lastDoneAt == event.at
-          && (task.completedOccurrenceDate == null || isDate(task.completedOccurrenceDate))
+          && (task.repeatMode == 'none'
+            ? task.completedOccurrenceDate == null
+            : isDate(task.completedOccurrenceDate))
           && task.deletedAt in [null, before.deletedAt]
           && event.reinstatesEventId == null
           && (event.cancelsEventId == null
-            ? isFirstCompletion(before, task, event)
+            ? isFirstCompletion(before, event)
             : isEarlierCompletion(before, event));
       }
 
-      function isFirstCompletion(before, task, event) {
+      function isFirstCompletion(before, event) {
         return before.completedBy == null
-          && event.previous == getSnapshot(before, task.completedOccurrenceDate)
+          && event.previous == getSnapshot(before)
           && event.superseded == null;
       }
 
@@ -286,23 +295,27 @@ service cloud.firestore {
         return event.cancelsEventId == before.completionId
           && event.at < before.lastDoneAt
           && event.previous == get(getEventPath(before.completionId)).data.previous
-          && event.superseded == getSnapshot(before, before.nextDueAt);
+          && event.superseded == getSnapshot(before);
       }
 
-      function isValidUncomplete(before, task, event) {
+      function isValidUncomplete(keys, before, task, event) {
         let completion = get(getEventPath(before.completionId)).data;
-        let snapshot = event.reinstatesEventId == null ? completion.previous : completion.superseded;
-        return event.cancelsEventId == before.completionId
+        let snapshot = completion[event.reinstatesEventId == null ? 'previous' : 'superseded'];
+        return keys.hasOnly([
+            'nextDueAt', 'postponedUntil', 'skippedOccurrenceDate',
+            'completionId', 'completedOccurrenceDate', 'lastDoneBy', 'lastDoneAt'
+          ])
+          && event.cancelsEventId == before.completionId
           && event.reinstatesEventId in [null, snapshot.completionId]
           && event.previous == null
           && event.superseded == null
           && hasSameCompletion(task, snapshot);
       }
 
-      function getSnapshot(task, nextDueAt) {
+      function getSnapshot(task) {
         return {
           'assignee': task.assignee,
-          'nextDueAt': nextDueAt,
+          'nextDueAt': task.nextDueAt,
           'postponedUntil': task.postponedUntil,
           'completionId': task.completionId,
           'completedOccurrenceDate': task.completedOccurrenceDate,
@@ -318,7 +331,8 @@ service cloud.firestore {
 
       function hasNoCompletion(task) {
         return hasFields(task, {
-          'completionId': null, 'completedOccurrenceDate': null, 'lastDoneBy': null, 'lastDoneAt': null
+          'completionId': null, 'completedOccurrenceDate': null,
+          'lastDoneBy': null, 'lastDoneAt': null
         });
       }
 
