@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { useFeedbackState, useListState, useServices } from '../../hooks/useApp';
@@ -6,7 +6,7 @@ import { useTaskActions } from '../../hooks/useTaskActions';
 import type { TabRouteProps } from '../../navigation/routes';
 import type { DoneEntry } from '../../store/doneSelectors';
 import { ListSkeleton } from '../list/ListSkeleton';
-import { SlidingCell, SlidingContext } from '../list/SlidingCell';
+import { SlidingList } from '../shared/SlidingList';
 import { TabScreen } from '../shared/TabScreen';
 import { EMPTY_LIST_KEY, useRowFocus } from '../shared/useRowFocus';
 import { DoneEmptyState } from './DoneEmptyState';
@@ -24,8 +24,8 @@ export function DoneScreen({ route, navigation }: TabRouteProps<'Done'>): ReactE
   const isScreenReaderEnabled = useFeedbackState((state) => state.isScreenReaderEnabled);
   const listRef = useRef<FlashListRef<string>>(null);
   const [hasLayout, setHasLayout] = useState(false);
-  const { keys, itemsByKey, isSliding, setIsTouching } = useDoneItems(listRef);
-  const sliding = useMemo(() => ({ keys, isSliding }), [keys, isSliding]);
+  const items = useDoneItems(listRef);
+  const { keys, itemsByKey } = items;
 
   const scrollToKey = useCallback(
     async (key: string) => {
@@ -49,6 +49,7 @@ export function DoneScreen({ route, navigation }: TabRouteProps<'Done'>): ReactE
     // By a double tap's second touch, the next row's Untick is under the finger.
     if (!acceptTap()) return;
     clearTaskParameter();
+    // Following scrolls the neighbor to the center, which would move the list under a finger.
     if (isScreenReaderEnabled) followRow(completionId);
     actions.uncompleteTask(task, completionId);
   }
@@ -72,25 +73,17 @@ export function DoneScreen({ route, navigation }: TabRouteProps<'Done'>): ReactE
   return (
     <TabScreen title="Done">
       {(scrollProps) => (
-        <SlidingContext value={sliding}>
-          <FlashList
-            {...scrollProps}
-            ref={listRef}
-            data={keys}
-            keyExtractor={String}
-            getItemType={(key) => itemsByKey.get(key)?.type}
-            renderItem={renderItem}
-            CellRendererComponent={SlidingCell}
-            ListHeaderComponent={<DoneHeader hasEntries={keys.length > 0} />}
-            ListEmptyComponent={isLoadingList ? ListSkeleton : emptyState}
-            showsVerticalScrollIndicator={false}
-            onLoad={() => setHasLayout(true)}
-            onTouchStart={() => setIsTouching(true)}
-            onTouchEnd={() => setIsTouching(false)}
-            onScrollBeginDrag={clearTaskParameter}
-            onScrollEndDrag={() => setIsTouching(false)}
-          />
-        </SlidingContext>
+        <SlidingList
+          {...scrollProps}
+          ref={listRef}
+          items={items}
+          getItemType={(key) => itemsByKey.get(key)?.type}
+          renderItem={renderItem}
+          ListHeaderComponent={<DoneHeader hasEntries={keys.length > 0} />}
+          ListEmptyComponent={isLoadingList ? ListSkeleton : emptyState}
+          onLoad={() => setHasLayout(true)}
+          onScrollBeginDrag={clearTaskParameter}
+        />
       )}
     </TabScreen>
   );

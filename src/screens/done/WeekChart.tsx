@@ -30,7 +30,7 @@ function DayBar({ day, actors, maxDayCount }: DayBarProps): ReactElement {
   return (
     <View
       className="w-[68%] max-w-6 flex-col-reverse"
-      style={{ height: BAR_HEIGHT_PX, gap: SEGMENT_GAP_PX }}
+      style={{ height: maxDayCount > 0 ? BAR_HEIGHT_PX : undefined, gap: SEGMENT_GAP_PX }}
     >
       {day.totalCount === 0 && (
         <View className="rounded-full bg-divider" style={{ height: MIN_SEGMENT_HEIGHT_PX }} />

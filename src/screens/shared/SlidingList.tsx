@@ -1,0 +1,31 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+
+import { SlidingCell, SlidingContext } from '../list/SlidingCell';
+import type { ListRef, useDisplayedItems } from '../list/useDisplayedItems';
+
+interface SlidingListProps extends Omit<FlashListProps<string>, 'data'> {
+  items: ReturnType<typeof useDisplayedItems>;
+  ref: ListRef;
+}
+
+/** A FlashList of item keys whose rows slide to new positions, and stay still under a finger. */
+export function SlidingList({ items, ...listProps }: SlidingListProps): ReactElement {
+  const { keys, isSliding, setIsTouching } = items;
+  const sliding = useMemo(() => ({ keys, isSliding }), [keys, isSliding]);
+  return (
+    <SlidingContext value={sliding}>
+      <FlashList
+        {...listProps}
+        data={keys}
+        keyExtractor={String}
+        CellRendererComponent={SlidingCell}
+        showsVerticalScrollIndicator={false}
+        onTouchStart={() => setIsTouching(true)}
+        onTouchEnd={() => setIsTouching(false)}
+        // A scroll cancels the touch, and reports its own end.
+        onScrollEndDrag={() => setIsTouching(false)}
+      />
+    </SlidingContext>
+  );
+}
