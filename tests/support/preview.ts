@@ -10,9 +10,9 @@ import { QUEUE_KEY } from '../../src/store/persistence/queueStorage';
 import { serializeValue } from '../../src/store/persistence/storedValue';
 import { emulateSafeAreaInsets } from './safeAreaInsets';
 
-/** What the browser and the Firestore SDK log for an outage or a refused request. */
-const NETWORK_LOG_PATTERN =
-  /Failed to load resource|(WebChannel|Rest)Connection RPC|Could not reach Cloud Firestore/;
+/** What the browser and the libraries log for an outage, a refused request or Reduce Motion. */
+const EXPECTED_LOG_PATTERN =
+  /Failed to load resource|(WebChannel|Rest)Connection RPC|Could not reach Cloud Firestore|Reduced motion setting/;
 
 export interface DeviceOptions {
   path?: string;
@@ -35,7 +35,7 @@ export const test = baseTest.extend<{ openDevice: OpenDevice }>({
       page.on('pageerror', (error) => consoleProblems.push(error.message));
       page.on('console', (message) => {
         const isProblem = ['warning', 'error'].includes(message.type());
-        if (isProblem && !NETWORK_LOG_PATTERN.test(message.text()))
+        if (isProblem && !EXPECTED_LOG_PATTERN.test(message.text()))
           consoleProblems.push(message.text());
       });
       await emulateSafeAreaInsets(page);

@@ -42,10 +42,9 @@ export function useDisplayedItems(listRef: ListRef, currentKeys: string[]): Disp
     function showCurrentKeys(): void {
       // For a change above the viewport, FlashList keeps the visible rows still instead.
       const hiddenKeys = keys.slice(0, Math.max(0, listRef.current?.getFirstVisibleIndex() ?? 0));
-      const shouldSlide =
-        !isMotionReduced && hiddenKeys.every((key, index) => key === currentKeys[index]);
-      if (shouldSlide) listRef.current?.prepareForLayoutAnimationRender();
-      setIsSliding(shouldSlide);
+      const isChangeInView = hiddenKeys.every((key, index) => key === currentKeys[index]);
+      if (isChangeInView) listRef.current?.prepareForLayoutAnimationRender();
+      setIsSliding(isChangeInView && !isMotionReduced);
       setKeys(currentKeys);
     }
 
