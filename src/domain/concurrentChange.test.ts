@@ -1,4 +1,5 @@
-import { buildTask, TODAY } from '../../tests/support/builtTask';
+import { buildTask } from '../../tests/support/builtTask';
+import { TODAY } from '../../tests/support/factories';
 import { getConcurrentChange, type ConcurrentChange } from './concurrentChange';
 import type { Task } from './task';
 

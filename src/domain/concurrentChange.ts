@@ -9,7 +9,7 @@ export function getConcurrentChange(baselineTask: Task, task: Task): ConcurrentC
   if (task.status === 'done') return 'completed';
   if (task.nextDueAt === null) return null;
 
-  // A one-off task that gains a rule keeps its place on the List as the first occurrence.
+  // A one-off task that gains a rule becomes the first occurrence of that rule.
   const occurrenceDate =
     baselineTask.nextDueAt ??
     task.completedOccurrenceDate ??

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { buildTask, MEMBER_IDS, TODAY } from '../../tests/support/builtTask';
+import { buildTask } from '../../tests/support/builtTask';
+import { createOperationContext, TODAY } from '../../tests/support/factories';
 import { repeatRuleArbitrary } from '../../tests/support/repeatRules';
 import { addDays } from './localDate';
 import { isSameRepeatRule } from './recurrence';
@@ -40,7 +41,7 @@ test('previews the schedule that the reducer saves', () => {
     const result = applyOperation(
       task,
       { ...header, kind: 'edit', changes: { repeat }, lastDoneDate },
-      { ...MEMBER_IDS, listId: task.listId, completionEvent: null },
+      createOperationContext(),
     );
 
     const previewTask = previewSchedule(task, { repeat }, { today: TODAY, timeZone: 'UTC' });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { getDateTile } from '../../domain/dateLabel';
+import { createUtcMoment } from '../../domain/localDate';
 import type { LocalDate } from '../../domain/time';
 import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/typography';
 
@@ -13,6 +14,7 @@ interface DateTileProps {
 
 export function DateTile({ date, today }: DateTileProps): ReactElement {
   const { label, day } = getDateTile(date, today);
+  const year = createUtcMoment(date).year();
   return (
     <View className="min-h-touchTarget min-w-chip items-center justify-center rounded-iconButton bg-surfaceVariant px-1 py-1">
       <Text
@@ -27,6 +29,16 @@ export function DateTile({ date, today }: DateTileProps): ReactElement {
       <Text variant="barTitle" role="none" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
         {day}
       </Text>
+      {year !== createUtcMoment(today).year() && (
+        <Text
+          variant="label"
+          color="textSecondary"
+          maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+          className="-mt-0.5"
+        >
+          {year}
+        </Text>
+      )}
     </View>
   );
 }

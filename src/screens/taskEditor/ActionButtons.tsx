@@ -13,6 +13,8 @@ import { useSheetVisibility } from './useSheetVisibility';
 
 /** Fits the longest label at the default text size. Larger text makes the buttons stack. */
 const MIN_BUTTON_WIDTH_PX = 134;
+/** In a narrower window, an icon would make the longest label wrap. */
+const MIN_ICON_WINDOW_WIDTH_PX = 340;
 
 const POSTPONE_ROWS: Record<PostponeOption['name'], { label: string; icon: IconName }> = {
   tomorrow: { label: 'Tomorrow', icon: 'wb-twilight' },
@@ -32,11 +34,12 @@ interface ActionButtonsProps {
   onDelete: () => void;
 }
 
-function GridButton(buttonProps: ButtonProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+function GridButton({ icon, ...buttonProps }: ButtonProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const visibleIcon = width < MIN_ICON_WINDOW_WIDTH_PX ? undefined : icon;
   return (
     <View className="shrink grow" style={{ flexBasis: MIN_BUTTON_WIDTH_PX * fontScale }}>
-      <Button variant="tonal" className="grow" {...buttonProps} />
+      <Button variant="tonal" icon={visibleIcon} className="grow" {...buttonProps} />
     </View>
   );
 }
@@ -61,33 +64,23 @@ export function ActionButtons({
     onPostpone(date);
   }
 
+  const occurrenceButtons: ButtonProps[] = [
+    { label: isComingUp ? 'Done early' : 'Complete', icon: 'check', onPress: onComplete },
+  ];
+  if (isRecurring(task)) {
+    occurrenceButtons.push({ label: 'Skip once', icon: 'redo', onPress: onSkip });
+    // A stale occurrence keeps the button, so that Delete does not move under a finger.
+    if (postponeOptions.length > 0 || isOccurrenceStale) {
+      occurrenceButtons.push({ label: 'Postpone', icon: 'update', onPress: openSheet });
+    }
+  }
+
   return (
     <View className="pt-card">
-      {isRecurring(task) && (
-        <View className="flex-row flex-wrap gap-rowGap pb-rowGap">
-          <GridButton
-            label="Skip once"
-            icon="redo"
-            isDisabled={isOccurrenceStale}
-            onPress={onSkip}
-          />
-          {postponeOptions.length > 0 && (
-            <GridButton
-              label="Postpone"
-              icon="update"
-              isDisabled={isOccurrenceStale}
-              onPress={openSheet}
-            />
-          )}
-        </View>
-      )}
       <View className="flex-row flex-wrap gap-rowGap">
-        <GridButton
-          label={isComingUp ? 'Done early' : 'Complete'}
-          icon="check"
-          isDisabled={isOccurrenceStale}
-          onPress={onComplete}
-        />
+        {occurrenceButtons.map((button) => (
+          <GridButton key={button.icon} {...button} isDisabled={isOccurrenceStale} />
+        ))}
         <GridButton
           label="Delete"
           icon="delete-outline"

@@ -9,7 +9,6 @@ import { getLaterDate } from '../../domain/localDate';
 import { getEffectiveDueDate, type Task } from '../../domain/task';
 import { useClient, useFeedback, useListState } from '../../hooks/useApp';
 import { usePartnerName } from '../../hooks/useMembers';
-import { useTaskActions } from '../../hooks/useTaskActions';
 import { useToday } from '../../hooks/useToday';
 import { selectMemberIds } from '../../store/taskSelectors';
 
@@ -24,8 +23,8 @@ interface NoticeContent {
   icon: IconName;
   title: string;
   message: string;
-  actionLabel: string;
-  onPress: () => void;
+  actionLabel?: string;
+  onPress?: () => void;
 }
 
 /** Says what happened to the task on another device while its editor was open. */
@@ -35,7 +34,6 @@ export function ConcurrentChangeNotice({
   onAccept,
 }: ConcurrentChangeNoticeProps): ReactElement {
   const { commands } = useClient();
-  const actions = useTaskActions();
   const feedback = useFeedback();
   const today = useToday();
   const timeZone = useListState((state) => state.timeZone);
@@ -46,10 +44,6 @@ export function ConcurrentChangeNotice({
   function restoreTask(): void {
     commands.restoreTask(task.id);
     feedback.announceText('The task is back on the list');
-  }
-
-  function uncompleteTask(): void {
-    if (task.completionId !== null) actions.uncompleteTask(task, task.completionId);
   }
 
   const nextOccurrence = {
@@ -69,8 +63,6 @@ export function ConcurrentChangeNotice({
       icon: 'task-alt',
       title: `Completed by ${completerName}`,
       message: 'It has moved to Done. You can still save changes.',
-      actionLabel: 'Untick',
-      onPress: uncompleteTask,
     },
     occurrenceCompleted: {
       icon: 'task-alt',
@@ -88,7 +80,7 @@ export function ConcurrentChangeNotice({
     <Notice
       {...content}
       tone={change === 'deleted' ? 'warning' : 'accent'}
-      className="mx-gutter mb-1.5"
+      className="mx-gutter my-1.5"
     />
   );
 }

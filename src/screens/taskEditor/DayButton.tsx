@@ -18,11 +18,11 @@ export function DayButton({ label, isSelected, ...touchableProps }: DayButtonPro
   return (
     <Touchable
       aria-checked={isSelected}
-      className="min-h-touchTarget w-[14.28%] justify-center px-[3px]"
+      className="min-h-touchTarget w-[14.28%] items-center justify-center px-[3px]"
       {...touchableProps}
     >
       <View
-        className={`aspect-square max-h-chip w-full items-center justify-center rounded-full ${isSelected ? 'bg-accent' : 'bg-surfaceVariant'}`}
+        className={`aspect-square w-full max-w-chip items-center justify-center rounded-full ${isSelected ? 'bg-accent' : 'bg-surfaceVariant'}`}
       >
         <Text
           variant="secondary"

@@ -45,7 +45,7 @@ export function IntervalStepper({ intervalText, onChange }: IntervalStepperProps
           returnKeyType="done"
           selectTextOnFocus
           maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
-          className="relative size-chip"
+          className="relative h-chip w-10"
           style={{ textAlign: 'center' }}
         />
       </View>

@@ -23,7 +23,7 @@ export function MissingTask({ onClose }: { onClose: () => void }): ReactElement 
         <EmptyState
           illustration={<IconTile icon="search-off" />}
           title="This task isn’t on your list"
-          message="It may have been finished or deleted a while ago."
+          message="It may have been finished or deleted."
           className="grow justify-center pb-24"
         >
           <Button label="Go back" variant="tonal" onPress={onClose} className="mt-5 min-w-40" />

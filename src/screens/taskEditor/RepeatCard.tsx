@@ -65,8 +65,8 @@ export function RepeatCard({
       {repeat.mode !== 'none' && (
         <View className="gap-1.5 pt-3">
           <View className="flex-row flex-wrap items-center justify-between gap-1 pb-0.5">
-            <Text>{repeat.mode === 'calendar' ? 'Every' : 'Back in'}</Text>
-            <View className="max-w-full flex-row flex-wrap items-center gap-rowGap">
+            <Text>{repeat.mode === 'calendar' ? 'Every' : 'After'}</Text>
+            <View className="max-w-full flex-row flex-wrap items-center gap-1.5">
               <IntervalStepper
                 intervalText={repeat.intervalText}
                 onChange={(intervalText) => changeRepeat({ intervalText })}
@@ -90,6 +90,7 @@ export function RepeatCard({
               onChange={(monthDay) => changeRepeat({ monthDay })}
             />
           )}
+          <InlineError message={error} className="pt-1" />
           {hasPartner && (
             <ToggleRow
               label="Take turns"
@@ -98,11 +99,12 @@ export function RepeatCard({
               onChange={(isAlternating) => onChange({ isAlternating })}
             />
           )}
-          <Divider />
-          <View className="-mb-1 min-h-7 justify-end pt-1.5">
-            <InlineError message={error} />
-            {nextDatesText !== null && <NextDates text={nextDatesText} />}
-          </View>
+          {nextDatesText !== null && (
+            <View className={`-mb-1 gap-3 ${hasPartner ? 'pt-0' : 'pt-1.5'}`}>
+              <Divider />
+              <NextDates text={nextDatesText} />
+            </View>
+          )}
         </View>
       )}
     </Card>

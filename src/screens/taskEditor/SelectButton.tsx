@@ -18,7 +18,8 @@ export function SelectButton({ label, value, onPress }: SelectButtonProps): Reac
       accessibilityLabel={`${label}, ${value}`}
       onPress={onPress}
       hitSlop={getHitSlop(SIZES.chip)}
-      className="min-h-chip flex-row items-center gap-0.5 rounded-iconButton bg-surfaceVariant pl-3.5 pr-2"
+      // The width fits "months", so the stepper beside it stays still when the unit turns plural.
+      className="min-h-chip min-w-[102px] flex-row items-center justify-between rounded-iconButton bg-surfaceVariant pl-3.5 pr-2"
     >
       <Text variant="row">{value}</Text>
       <Icon name="expand-more" color="textPrimary" />

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressByRole } from '../../../tests/support/renderApp';
 import { isEditorOpen, renderEditor, typeInto } from '../../../tests/support/taskEditor';
@@ -51,4 +51,13 @@ test('asks after the native stack cancels a swipe back', async () => {
     nativeEvent: { dismissCount: 1 },
   });
   expect(screen.getByRole('heading', { name: 'Save your changes?' })).toBeOnTheScreen();
+});
+
+test('resumes a notification tap after the changes are saved', async () => {
+  const { services, getStoredTask } = await renderEditor('Buy milk weekly', { completion: {} });
+  typeInto('Title', 'Buy oat milk');
+  await act(async () => services.push.emitTap({ kind: 'reminder' }));
+  await pressByRole('button', 'Save changes');
+  expect(getStoredTask().title).toBe('Buy oat milk');
+  expect(screen.getByRole('tab', { name: 'List' })).toBeSelected();
 });
