@@ -22,6 +22,7 @@ import { SyncFailure } from '../list/rows/SyncFailure';
 import { describeTask } from '../shared/describeTask';
 import { getAccessibilityActionProps, getRowActions, type RowAction } from '../shared/rowActions';
 import { TaskBadges } from '../shared/TaskBadges';
+import { TaskTitle } from '../shared/TaskTitle';
 import { DateTile } from './DateTile';
 
 interface RecurringRowProps {
@@ -101,14 +102,7 @@ export const RecurringRow = memo(function RecurringRow({
         >
           {!isInReady && <DateTile date={dueDate} today={today} />}
           <View className="flex-1 gap-1">
-            <Text
-              variant="row"
-              color={isChecked ? 'textSecondary' : 'textPrimary'}
-              numberOfLines={3}
-              className={isChecked ? 'line-through' : 'no-underline'}
-            >
-              {task.title}
-            </Text>
+            <TaskTitle title={task.title} isChecked={isChecked} />
             <TaskBadges task={task} today={today} />
             <View className="flex-row items-center gap-1.5 pt-0.5">
               {completion && (

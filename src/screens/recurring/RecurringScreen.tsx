@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -6,8 +6,8 @@ import { useListState } from '../../hooks/useApp';
 import type { TabRouteProps } from '../../navigation/routes';
 import { selectRecurringSections } from '../../store/recurringSelectors';
 import { ListSkeleton } from '../list/ListSkeleton';
-import { SlidingCell, SlidingContext } from '../list/SlidingCell';
 import { useDisplayedItems } from '../list/useDisplayedItems';
+import { SlidingList } from '../shared/SlidingList';
 import { TabScreen } from '../shared/TabScreen';
 import { EMPTY_LIST_KEY, useRowFocus } from '../shared/useRowFocus';
 import { RecurringEmptyState } from './RecurringEmptyState';
@@ -26,8 +26,8 @@ export function RecurringScreen({ navigation }: TabRouteProps<'Recurring'>): Rea
   const currentKeys = useListState(
     useShallow((state) => getRecurringKeys(selectRecurringSections(state))),
   );
-  const { keys, isSliding, setIsTouching } = useDisplayedItems(listRef, currentKeys);
-  const sliding = useMemo(() => ({ keys, isSliding }), [keys, isSliding]);
+  const items = useDisplayedItems(listRef, currentKeys);
+  const { keys } = items;
 
   const taskIds = useMemo(() => keys.flatMap((key) => parseRecurringKey(key).taskId ?? []), [keys]);
   const scrollToTask = useCallback(
@@ -61,23 +61,15 @@ export function RecurringScreen({ navigation }: TabRouteProps<'Recurring'>): Rea
   return (
     <TabScreen title="Recurring">
       {(scrollProps) => (
-        <SlidingContext value={sliding}>
-          <FlashList
-            {...scrollProps}
-            ref={listRef}
-            data={keys}
-            keyExtractor={String}
-            getItemType={getItemType}
-            renderItem={renderItem}
-            CellRendererComponent={SlidingCell}
-            ListHeaderComponent={RecurringHeader}
-            ListEmptyComponent={isLoadingList ? ListSkeleton : emptyState}
-            showsVerticalScrollIndicator={false}
-            onTouchStart={() => setIsTouching(true)}
-            onTouchEnd={() => setIsTouching(false)}
-            onScrollEndDrag={() => setIsTouching(false)}
-          />
-        </SlidingContext>
+        <SlidingList
+          {...scrollProps}
+          ref={listRef}
+          items={items}
+          getItemType={getItemType}
+          renderItem={renderItem}
+          ListHeaderComponent={RecurringHeader}
+          ListEmptyComponent={isLoadingList ? ListSkeleton : emptyState}
+        />
       )}
     </TabScreen>
   );
