@@ -28,7 +28,7 @@ export function ProfileCard(): ReactElement {
       >
         <Avatar name={displayName} member="me" size="extraLarge" />
         <View className="flex-1">
-          <Text variant="barTitle" role="none">
+          <Text variant="barTitle" role="none" numberOfLines={2}>
             {displayName}
           </Text>
           <Text variant="caption" color="textSecondary">
