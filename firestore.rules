@@ -286,9 +286,7 @@ service cloud.firestore {
       }
 
       function isFirstCompletion(before, event) {
-        return before.completedBy == null
-          && event.previous == getSnapshot(before)
-          && event.superseded == null;
+        return event.previous == getSnapshot(before) && event.superseded == null;
       }
 
       function isEarlierCompletion(before, event) {

@@ -14,6 +14,7 @@ import {
   sendWrite,
   TOMORROW,
   writeAction,
+  writeActions,
   type Action,
 } from './taskWrites';
 
@@ -53,9 +54,7 @@ describe.each(EVENT_KINDS)('the task change of kind %s', (kind) => {
   const matchingKinds = RESCHEDULING_KINDS.includes(kind) ? [kind, 'edited'] : [kind];
   const otherKinds = [...EVENT_KINDS, 'archived'].filter((name) => !matchingKinds.includes(name));
 
-  beforeEach(async () => {
-    for (const previousAction of previousActions) await writeAction('partner', previousAction);
-  });
+  beforeEach(() => writeActions('partner', previousActions));
 
   test('is allowed with its event', async () => {
     await assertSucceeds(writeAction('owner', action));
@@ -89,6 +88,19 @@ describe.each(EVENT_KINDS)('the task change of kind %s', (kind) => {
   test('is required by its event', async () => {
     await assertFails(writeAction('owner', action, { task: null }));
   });
+});
+
+test.each([
+  ['deleted', { deletedAt: 1 }],
+  ['restored', { deletedAt: 1, status: 'deleted' }],
+  ['completed', { deletedAt: 1, status: 'deleted' }],
+  ['skipped', { skippedOccurrenceDate: TOMORROW }],
+  ['unskipped', { nextDueAt: TOMORROW }],
+  ['postponed', { nextDueAt: TOMORROW }],
+] as const)('denies an event of kind %s whose task has %j', async (kind, task) => {
+  await writeActions('partner', SCENARIOS[kind].previousActions);
+
+  await assertFails(writeAction('owner', SCENARIOS[kind].action, { task }));
 });
 
 describe('the event of an edit', () => {

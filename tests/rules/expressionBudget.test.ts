@@ -4,7 +4,7 @@ import { addDays } from '../../src/domain/localDate';
 import { NOW_MS, TODAY } from '../support/factories';
 import { createWeekdayRule } from '../support/repeatRules';
 import { loadRules, readRules } from './environment';
-import { createAdd, createEdit, TOMORROW, writeAction, type Action } from './taskWrites';
+import { createAdd, createEdit, TOMORROW, writeActions, type Action } from './taskWrites';
 
 // Production applies EXPRESSION_LIMIT to a task and its event together, and the emulator to each.
 // These tests pad the two rules, so that the emulator denies a write that exceeds its budget.
@@ -40,10 +40,6 @@ function loadPaddedRules(budgets: typeof BUDGETS) {
   return loadRules(rules);
 }
 
-async function writeActions(actions: Action[]) {
-  for (const action of actions) await writeAction('owner', action);
-}
-
 test.each<[string, Action[]]>([
   ['an add', [ADD]],
   ['an edit', [...HISTORY, createEdit({ title: 'Buy bread', assignee: 'me' })]],
@@ -54,11 +50,11 @@ test.each<[string, Action[]]>([
 ])('evaluates %s within the budgets', async (_description, actions) => {
   await loadPaddedRules(BUDGETS);
 
-  await assertSucceeds(writeActions(actions));
+  await assertSucceeds(writeActions('owner', actions));
 });
 
 test.each(['task', 'event'])('detects a %s rule that exceeds its budget', async (name) => {
   await loadPaddedRules({ ...BUDGETS, [name]: 50 });
 
-  await assertFails(writeActions([ADD]));
+  await assertFails(writeActions('owner', [ADD]));
 });

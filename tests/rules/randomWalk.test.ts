@@ -4,13 +4,14 @@ import { changeEventSchema, type ChangeEvent } from '../../src/domain/changeEven
 import { addDays } from '../../src/domain/localDate';
 import type { Task } from '../../src/domain/task';
 import { commitOperation } from '../../src/services/firebase/commitOperation';
-import { repeatRuleArbitrary } from '../support/repeatRules';
 import { LIST_ID, NOW_MS, TODAY } from '../support/factories';
+import { repeatRuleArbitrary } from '../support/repeatRules';
 import { deleteAsServer, getFirestoreAs, MEMBERS, writeAsServer } from './environment';
 import { toOperation, getEventPath, type Action } from './taskWrites';
 
+// For a longer or different walk, set these environment variables.
 const SEED = Number(process.env.RULES_WALK_SEED ?? 1);
-const TASK_COUNT = Number(process.env.RULES_WALK_TASK_COUNT ?? 12);
+const TASK_COUNT = Number(process.env.RULES_WALK_TASK_COUNT ?? 20);
 const STEPS_PER_TASK = 50;
 
 const textArbitrary = fc.string({ unit: 'grapheme', minLength: 1 });
@@ -52,6 +53,7 @@ const stepArbitrary = fc.record({
   otherDate: fc.option(dateArbitrary),
   changes: fc.record(fieldArbitraries, { requiredKeys: [] }),
   occurrenceField: fc.constantFrom('nextDueAt', 'completedOccurrenceDate', 'skippedOccurrenceDate'),
+  hasSeenLastCompletion: fc.constantFrom(true, false, false, false),
   isRetraction: fc.boolean(),
 });
 
@@ -66,13 +68,18 @@ type Walk = typeof walkArbitrary extends fc.Arbitrary<infer Value> ? Value : nev
 
 function createAction(step: Walk['steps'][number], task: Task): Action {
   const { kind, changes, otherDate, isRetraction } = step;
+  const completionId = task.completionId ?? 'none';
   switch (kind) {
     case 'edit':
       return { kind, changes, lastDoneDate: otherDate };
     case 'complete':
-      return { kind, occurrenceDate: task[step.occurrenceField] };
+      return {
+        kind,
+        occurrenceDate: task[step.occurrenceField],
+        previousCompletionId: step.hasSeenLastCompletion ? completionId : undefined,
+      };
     case 'uncomplete':
-      return { kind, completionId: task.completionId ?? 'none', isRetraction };
+      return { kind, completionId, isRetraction };
     case 'skip':
     case 'postpone':
       return { kind, occurrenceDate: task.nextDueAt ?? TODAY, postponedUntil: otherDate };

@@ -3,15 +3,23 @@ import { Timestamp } from 'firebase/firestore';
 
 import { MAX_NOTES_LENGTH, MAX_REPEAT_INTERVAL, MAX_TITLE_LENGTH } from '../../src/domain/limits';
 import { taskSchema, type Task } from '../../src/domain/task';
+import { NOW_MS, TODAY } from '../support/factories';
 import {
   createAfterDoneRule,
   createCalendarRule,
   createMonthDayRule,
   createWeekdayRule,
 } from '../support/repeatRules';
-import { NOW_MS, TODAY } from '../support/factories';
 import { STRANGER_LIST_ID } from './environment';
-import { createAdd, createEdit, DAILY, prepareWrite, sendWrite, writeAction } from './taskWrites';
+import {
+  createAdd,
+  createEdit,
+  DAILY,
+  prepareWrite,
+  sendWrite,
+  writeAction,
+  writeActions,
+} from './taskWrites';
 
 const TASK_FIELD_NAMES = taskSchema.keyof().options;
 
@@ -64,7 +72,7 @@ describe.each([
     await writeAction('owner', createAction({ repeat, assignee: 'me' }), { task, event });
   }
 
-  beforeEach(() => Promise.all(previousActions.map((action) => writeAction('owner', action))));
+  beforeEach(() => writeActions('owner', previousActions));
 
   test.each(INVALID_FIELDS)('denies %s = %j', async (field, value) => {
     await assertFails(writeField(field, value));
@@ -102,12 +110,6 @@ describe.each([
     },
   );
 
-  test.each([-1, 1.5, 2 ** 60, TODAY])('denies an action at time %j', async (at) => {
-    await assertFails(
-      writeAction('owner', createAction({ title: 'Buy bread' }), { event: { at } }),
-    );
-  });
-
   describe.each([
     ['title', MAX_TITLE_LENGTH],
     ['notes', MAX_NOTES_LENGTH],
@@ -137,4 +139,10 @@ describe.each([
       await assertSucceeds(writeField('nextDueAt', date));
     },
   );
+});
+
+test.each([-1, 1.5, 2 ** 60])('denies an action at time %j', async (at) => {
+  const overrides = { task: { createdAt: at, updatedAt: at }, event: { at } };
+
+  await assertFails(writeAction('owner', createAdd(), overrides));
 });

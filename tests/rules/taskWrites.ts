@@ -103,3 +103,7 @@ export async function writeAction(actor: Caller, action: Action, overrides?: Ove
   await sendWrite(actor, write, overrides);
   return write;
 }
+
+export async function writeActions(actor: Caller, actions: Action[]) {
+  for (const action of actions) await writeAction(actor, action);
+}
