@@ -17,6 +17,7 @@ describe('getFirebaseErrorCode', () => {
 describe('toServerError', () => {
   test.each([
     ['unavailable', 'unreachable'],
+    ['cancelled', 'unreachable'],
     ['deadline-exceeded', 'unreachable'],
     ['permission-denied', 'notMember'],
     ['unauthenticated', 'unauthenticated'],

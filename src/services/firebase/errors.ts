@@ -10,6 +10,7 @@ const firebaseErrorSchema = z.object({ code: z.string(), details: z.unknown().op
 
 const SERVER_ERROR_CODES: Record<string, ServerErrorCode> = {
   unavailable: 'unreachable',
+  cancelled: 'unreachable',
   'deadline-exceeded': 'unreachable',
   'permission-denied': 'notMember',
   unauthenticated: 'unauthenticated',
