@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createNotifier } from '../../../functions/src/notifications/notifier';
 import type { Member } from '../../../src/domain/member';
 import { PUSH_CONTENT } from '../../support/pushContent';
@@ -59,14 +61,15 @@ test.each(['sendNotification', 'sendWidgetRefresh'] as const)(
 
 test('keeps a token that replaced the invalid one during the send', async () => {
   const { transports, reference, sendNotification, readToken } = await createRecipient();
+  const newerToken = randomUUID();
   transports.android.sendNotification.mockImplementation(async () => {
-    await reference.update({ pushSubscriptionId: 'newer-token' });
+    await reference.update({ pushSubscriptionId: newerToken });
     return 'invalidToken';
   });
 
   await sendNotification();
 
-  expect(await readToken()).toBe('newer-token');
+  expect(await readToken()).toBe(newerToken);
 });
 
 test('keeps the token when the transport fails', async () => {
