@@ -148,8 +148,10 @@ export async function createEmulatorDevice(): Promise<EmulatorDevice> {
       await device.client.start();
     },
     async close() {
-      // `deleteApp` waits for a commit in progress, which on a silent connection ends with `proxy`.
-      await Promise.all([device.stop(), proxy.close()]);
+      // `deleteApp` waits for a commit in progress, which never ends on a silent connection.
+      proxy.setMode('forwarding');
+      await device.stop();
+      await proxy.close();
     },
   };
   return device;
