@@ -44,6 +44,16 @@ describe('a member without a name', () => {
     expect(screen.getByLabelText(CODE_LABEL)).toBeOnTheScreen();
     expect(server.members.get(MEMBER_ID)?.displayName).toBe('Maya');
   });
+
+  test('is not asked again when a stale snapshot lacks the name', async () => {
+    const { server } = await renderInviteScreen({ displayName: DEFAULT_DISPLAY_NAME });
+    await enterName('Maya');
+
+    server.writeMember(MEMBER_ID, { displayName: DEFAULT_DISPLAY_NAME });
+    await advanceTime();
+
+    expect(screen.queryByLabelText('Your name')).toBeNull();
+  });
 });
 
 describe('the member’s code', () => {
@@ -166,5 +176,5 @@ test('tells a paired member the way out when the partner lost their account', as
 
   await pressByRole('button', /^Invite,/);
 
-  expect(screen.getByText(/Leave with a copy of the tasks, then invite/)).toBeOnTheScreen();
+  expect(screen.getByText(/leave with a copy of the tasks, then invite/)).toBeOnTheScreen();
 });

@@ -13,6 +13,13 @@ import { LinkInvitation } from './LinkInvitation';
 import { NameStep } from './NameStep';
 import { AlreadyPaired, PartnerJoined } from './PairedStates';
 
+/** Returns whether `condition` has been true in any render so far. */
+function useLatch(condition: boolean): boolean {
+  const [isSet, setIsSet] = useState(condition);
+  if (condition && !isSet) setIsSet(true);
+  return isSet || condition;
+}
+
 interface InviteContentProps extends StackRouteProps<'Invite'> {
   onLeave: () => void;
 }
@@ -20,9 +27,9 @@ interface InviteContentProps extends StackRouteProps<'Invite'> {
 function InviteContent({ navigation, route, onLeave }: InviteContentProps): ReactElement {
   const { code: linkCode, shouldFocusCode = false } = route.params ?? {};
   const partnerName = usePartnerName();
-  const hasName = useDisplayName() !== DEFAULT_DISPLAY_NAME;
-  const [hasBeenSolo, setHasBeenSolo] = useState(false);
-  if (partnerName === null && !hasBeenSolo) setHasBeenSolo(true);
+  const hasBeenSolo = useLatch(partnerName === null);
+  // A member snapshot from before the name's upload can arrive after it.
+  const hasName = useLatch(useDisplayName() !== DEFAULT_DISPLAY_NAME);
 
   function openList(): void {
     navigation.popTo('Tabs', { screen: 'List' });

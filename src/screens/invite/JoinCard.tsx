@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CodeField } from '../../components/CodeField';
 import { InlineError } from '../../components/InlineError';
+import { Text } from '../../components/Text';
 import { inviteCodeInputSchema, parseCodeDraft } from '../../domain/inviteCode';
 import { MergeSheet } from './MergeSheet';
 import { useJoin } from './useJoin';
@@ -54,6 +55,11 @@ export function JoinCard({ shouldFocusCode, onJoined }: JoinCardProps): ReactEle
         submitBehavior="submit"
       />
       <InlineError message={error} className="mt-2.5" />
+      {error === null && (
+        <Text variant="secondary" color="textSecondary" className="mt-2.5 px-0.5">
+          Type the code, or paste the link.
+        </Text>
+      )}
       <Button
         label="Join list"
         variant={validation.success && error === null ? 'primary' : 'tonal'}

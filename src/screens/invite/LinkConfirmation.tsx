@@ -42,7 +42,7 @@ export function LinkConfirmation({
 
   return (
     <>
-      <InviteHeading title={title} message="You’ll both see and change the same tasks." />
+      <InviteHeading title={title} message="You’ll both see the same tasks." />
       <RowGroup>
         <MemberRow name={inviterName} member="partner" caption="Invited you" />
         {shouldAskName ? (

@@ -10,10 +10,7 @@ export function NameStep(): ReactElement {
   const form = useDisplayNameForm();
   return (
     <>
-      <InviteHeading
-        title="What’s your name?"
-        message="Your partner sees it beside your tasks. You can change it in Settings."
-      />
+      <InviteHeading title="What’s your name?" message="Your partner sees it beside your tasks." />
       <Card className="gap-3.5">
         <DisplayNameField form={form} onSubmitEditing={form.saveName} autoFocus />
         <Button label="Continue" onPress={form.saveName} />

@@ -51,29 +51,26 @@ export function AlreadyPaired({
       <InviteHeading title="You already share a list" message="A list is for exactly two people." />
       {isOpenedByLink && (
         <Notice
-          title="Nothing has changed"
+          title="You opened an invite"
           message="To join another list, leave this one first."
           className="mb-3"
         />
       )}
       <MemberList partnerName={partnerName} />
       <SectionLabel label="Partner locked out?" />
-      <Card className="gap-2">
+      <Card>
         <Text variant="secondary" color="textSecondary">
-          With a saved account, {partnerName} can sign in on any phone.
+          If {partnerName} saved their account, they can sign in on any phone. If not, leave with a
+          copy of the tasks, then invite them again.
         </Text>
-        <Text variant="secondary" color="textSecondary">
-          An unsaved account can’t be recovered. Leave with a copy of the tasks, then invite them
-          again.
-        </Text>
-        <Button
-          label="Leave list"
-          icon="logout"
-          variant="danger"
-          onPress={onLeave}
-          className="mt-1.5"
-        />
       </Card>
+      <Button
+        label="Leave list"
+        icon="logout"
+        variant="danger"
+        onPress={onLeave}
+        className="mt-section"
+      />
     </>
   );
 }

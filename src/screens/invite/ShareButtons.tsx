@@ -39,14 +39,15 @@ export function ShareButtons({ code }: { code: string }): ReactElement {
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
-        <Button label="Share link" icon="ios-share" onPress={shareLink} className="grow-[8]" />
+        <Button label="Share link" icon="ios-share" onPress={shareLink} className="grow-[20]" />
         <Button
           label={isCopied ? 'Copied' : 'Copy'}
           accessibilityLabel={isCopied ? 'Copied' : 'Copy code'}
-          icon={isCopied ? 'check' : 'content-copy'}
+          // With an icon, the longer label would wrap the row on a 320 px screen.
+          icon={isCopied ? undefined : 'content-copy'}
           variant="tonal"
           onPress={() => void sharing.copyText(code).then(showCopied, showFailure)}
-          className="min-w-[116px] grow"
+          className="min-w-[102px] grow"
         />
       </View>
       <InlineError
