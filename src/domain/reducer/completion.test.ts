@@ -27,6 +27,16 @@ describe('a completion', () => {
     });
   });
 
+  test('has no effect on a done one-off task that the member saw as recurring', () => {
+    const nextCompletion = {
+      ...occurrenceCompletion,
+      id: 'next',
+      previousCompletionId: completion.id,
+    };
+
+    expect(applyOperations(createTask(), completion, nextCompletion).event).toBeNull();
+  });
+
   test('skips the missed dates of an overdue task', () => {
     const { task } = applyOperations(weeklyTask, {
       ...occurrenceCompletion,

@@ -48,11 +48,12 @@ function getFollowingDueDate(task: Task, completion: Completion): LocalDate | nu
 
 function isOccurrenceCompleted(task: Task, completion: Completion): boolean {
   const { occurrenceDate, previousCompletionId } = completion;
+  const schedule = getSchedule(task);
+  if (schedule === null) return task.completionId !== null;
   // Dates alone are not enough: an after-done task that is done early can keep its due date.
   if (task.completionId === null || task.completionId === previousCompletionId) return false;
-  const schedule = getSchedule(task);
-  // Any completion counts if the task is one-off now, or was one-off when the member saw it.
-  if (schedule === null || occurrenceDate === null) return true;
+  // Any completion counts if the task was one-off when the member saw it.
+  if (occurrenceDate === null) return true;
   // A new rule can put the current or the skipped occurrence before the last completed one.
   if (occurrenceDate === schedule.dueDate || occurrenceDate === task.skippedOccurrenceDate) {
     return occurrenceDate === task.completedOccurrenceDate;
