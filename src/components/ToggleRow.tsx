@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { FIXED_LAYOUT_FONT_SCALE } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Toggle } from './Toggle';
@@ -23,6 +24,8 @@ export function ToggleRow({
   description,
   isDisabled,
 }: ToggleRowProps): ReactElement {
+  // With large text, the label needs the icon's width to keep its words whole.
+  const hasRoomForIcon = useWindowDimensions().fontScale <= FIXED_LAYOUT_FONT_SCALE;
   return (
     <Touchable
       role="switch"
@@ -33,7 +36,7 @@ export function ToggleRow({
       onPress={() => onChange(!isOn)}
       className="min-h-button flex-row items-center gap-3 py-2"
     >
-      {icon && <Icon name={icon} />}
+      {icon && hasRoomForIcon && <Icon name={icon} />}
       <View className="flex-1">
         <Text>{label}</Text>
         {description ? (

@@ -2,10 +2,13 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { clearInitialURL } from 'expo-linking';
 import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { useFloatingBottomMargin } from '../components/useFloatingBottomMargin';
 import { useServices } from '../hooks/useApp';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { InviteScreen } from '../screens/invite/InviteScreen';
+import { SnackbarStack } from '../screens/shared/SnackbarStack';
 import { TaskEditorScreen } from '../screens/taskEditor/TaskEditorScreen';
 import { useTheme } from '../theme/useTheme';
 import { createLinkingOptions } from './linking';
@@ -28,6 +31,19 @@ function useNavigationTheme(): Theme {
   );
 }
 
+/** Draws messages, such as the partner's notifications, over a screen that is pushed on the tabs. */
+function MessageOverlay({ children }: { children: ReactElement }): ReactElement {
+  const bottom = useFloatingBottomMargin();
+  return (
+    <>
+      {children}
+      <View className="absolute inset-x-gutter" style={{ bottom }}>
+        <SnackbarStack kind="message" />
+      </View>
+    </>
+  );
+}
+
 export function AppNavigator({ onReady }: { onReady: () => void }): ReactElement {
   const { linkOrigin } = useServices().config;
   const linking = useMemo(() => createLinkingOptions(linkOrigin), [linkOrigin]);
@@ -45,14 +61,16 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactElement
     <NavigationContainer linking={linking} theme={theme} onReady={markReady}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen
-          name="TaskEditor"
-          getId={({ params }) => params.taskId}
-          component={TaskEditorScreen}
-          options={{ animation: 'slide_from_bottom' }}
-        />
-        <Stack.Screen name="Invite" component={InviteScreen} />
-        <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Group screenLayout={({ children }) => <MessageOverlay>{children}</MessageOverlay>}>
+          <Stack.Screen
+            name="TaskEditor"
+            getId={({ params }) => params.taskId}
+            component={TaskEditorScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
+          <Stack.Screen name="Invite" component={InviteScreen} />
+          <Stack.Screen name="Account" component={AccountScreen} />
+        </Stack.Group>
       </Stack.Navigator>
       {isReady && <NotificationEffects />}
     </NavigationContainer>

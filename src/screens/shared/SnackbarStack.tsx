@@ -29,9 +29,15 @@ function DismissibleSnackbar({ entry }: { entry: SnackbarEntry }): ReactElement 
   );
 }
 
-/** The current snackbars, newest on top. Only the focused tab draws them. */
-export function SnackbarStack(): ReactElement | null {
-  const snackbars = useFeedbackState((state) => state.snackbars);
+interface SnackbarStackProps {
+  /** Limits the stack to one kind of snackbar. */
+  kind?: SnackbarEntry['kind'];
+}
+
+/** The current snackbars, newest on top. Only the focused screen draws them. */
+export function SnackbarStack({ kind }: SnackbarStackProps): ReactElement | null {
+  const entries = useFeedbackState((state) => state.snackbars);
+  const snackbars = entries.filter((entry) => kind === undefined || entry.kind === kind);
   const isFocused = useIsFocused();
   if (!isFocused || snackbars.length === 0) return null;
   return (

@@ -17,6 +17,7 @@ import { useTheme } from '../../../theme/useTheme';
 import { describeTask } from '../../shared/describeTask';
 import { getAccessibilityActionProps, type RowAction } from '../../shared/rowActions';
 import { TaskBadges } from '../../shared/TaskBadges';
+import { TaskTitle } from '../../shared/TaskTitle';
 import { isJustCompleted } from '../itemKeys';
 import type { HighlightColor } from '../useHighlights';
 
@@ -74,14 +75,7 @@ export function TaskCard(props: TaskCardProps): ReactElement {
         className="flex-1 flex-row items-center gap-3 py-2.5 pr-[18px]"
       >
         <View className="flex-1 gap-1">
-          <Text
-            variant="row"
-            color={isChecked ? 'textSecondary' : 'textPrimary'}
-            numberOfLines={3}
-            className={isChecked ? 'line-through' : 'no-underline'}
-          >
-            {task.title}
-          </Text>
+          <TaskTitle title={task.title} isChecked={isChecked} />
           <TaskBadges task={task} today={today} />
           {task.notes ? <NotesPreview notes={task.notes} /> : null}
         </View>
