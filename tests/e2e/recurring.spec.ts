@@ -7,6 +7,7 @@ import {
   completeTask,
   getTaskRow,
   openTab,
+  readStoredQueue,
   test,
   type OpenDevice,
 } from '../support/preview';
@@ -59,6 +60,7 @@ test('a completed task returns at local midnight with no network', async ({ open
   });
   await addTask(page, 'Feed the fish every day');
   await completeTask(page, 'Feed the fish');
+  await expect.poll(async () => (await readStoredQueue(page)).entries).toEqual([]);
   await page.context().setOffline(true);
   await page.clock.fastForward(50 * MINUTE_MS);
   await expect(getTaskRow(page, 'Feed the fish')).toBeHidden();
