@@ -71,11 +71,13 @@ export default function createAppConfig({ config }: { config: ExpoConfig }): Exp
     platforms: ['ios', 'android'],
     icon: './assets/icon.png',
     ios: {
+      ...config.ios,
       bundleIdentifier: BUNDLE_ID,
       associatedDomains: [`applinks:${linkOrigin.host}`],
       config: { usesNonExemptEncryption: false },
     },
     android: {
+      ...config.android,
       package: BUNDLE_ID,
       googleServicesFile: readVariable('GOOGLE_SERVICES_FILE'),
       // A backup would copy the refresh token off the phone, and a restore would replay a stale queue.
