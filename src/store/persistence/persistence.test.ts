@@ -2,7 +2,7 @@ import { createTaskFields } from '../../../tests/support/factories';
 import { advanceClock, launchPair, type SyncDevice } from '../../../tests/support/syncDevice';
 import { DEFAULT_PREFERENCES } from '../../domain/preferences';
 import { MINUTE_MS } from '../../domain/time';
-import { clearSession } from '../sessionTransitions';
+import { clearSession, clearSessionKeepingTasks } from '../sessionTransitions';
 import { getRecordKey } from './cacheStorage';
 import { PREFERENCES_KEY } from './persistence';
 import { QUEUE_KEY } from './queueStorage';
@@ -52,6 +52,22 @@ test('removes every task from the storage with the session', async () => {
 });
 
 describe('the write order', () => {
+  test.each([0, 1])(
+    'keeps the tasks to merge through a crash after %i writes',
+    async (writeCount) => {
+      const { maya } = await launchWithStoredTasks();
+      maya.storageFaults.writeCountBeforeCrash = writeCount;
+      maya.client.listStore.setState((state) =>
+        clearSessionKeepingTasks(state, maya.services.createId),
+      );
+      await advanceClock();
+
+      await maya.launchApp();
+
+      expect(maya.getTitles()).toEqual(['Cached', 'Queued']);
+    },
+  );
+
   test('stores an operation before it is sent', async () => {
     const { list, maya } = await launchPair();
     maya.storageFaults.writeCountBeforeCrash = 0;

@@ -34,6 +34,8 @@ interface Snapshot {
 
 /** The cache goes first, so a commit's result is stored before its operation leaves the queue. */
 const WRITE_ORDER: (keyof Snapshot)[] = ['cache', 'queue', 'preferences'];
+/** The queue goes first, so the tasks that it carries over are stored before their cache is gone. */
+const LIST_CHANGE_WRITE_ORDER: (keyof Snapshot)[] = ['queue', 'cache', 'preferences'];
 
 function writePart(
   services: StorageServices,
@@ -82,7 +84,8 @@ export function createPersistence(
   async function writeChanges(): Promise<void> {
     const snapshot = scheduledSnapshot;
     let isStorageFull = false;
-    for (const part of WRITE_ORDER) {
+    const isSameList = snapshot.cache.listId === storedSnapshot.cache.listId;
+    for (const part of isSameList ? WRITE_ORDER : LIST_CHANGE_WRITE_ORDER) {
       if (shallow(storedSnapshot[part], snapshot[part])) continue;
       try {
         await writePart(services, part, storedSnapshot, snapshot);
