@@ -14,6 +14,8 @@ const STORAGE_LIMIT_MB = 50;
 /** Permissions that Expo's template or a library declares for features that the app does not use. */
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_WIFI_STATE',
+  // From WorkManager. The widget expedites work only on Android 12 and later, without a service.
+  'android.permission.FOREGROUND_SERVICE',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
