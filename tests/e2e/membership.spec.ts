@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { createInvitation } from '../support/membershipServer';
+import { createOpenInvite } from '../support/membershipServer';
 import { createInviteCode, getButton, joinWithCode, pairDevices } from '../support/pairing';
 import {
   addTask,
@@ -88,7 +88,7 @@ test('a link tells a paired member to leave first', async ({ openDevice }) => {
   const page = await openDevice();
   const { listId } = await seedList(page);
 
-  await page.goto(`/join/${(await createInvitation()).code}`);
+  await page.goto(`/join/${(await createOpenInvite()).code}`);
 
   await expect(page.getByText('To join another list, leave this one first.')).toBeVisible();
   expect((await waitForMember(page)).listId).toBe(listId);

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Firestore } from 'firebase-admin/firestore';
+
 import { connectAdmin } from '../../dev/adminConnection';
 import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
 import { writeRecords } from '../../dev/sampleData/serverRecords';
@@ -21,9 +23,14 @@ import type { ServerErrorCode } from '../../src/domain/serverError';
 // Runs the membership handlers in this process against the emulators, so that a test controls
 // their clock and the client address.
 
-export const { auth, firestore } = connectAdmin();
+export const { app, auth, firestore } = connectAdmin();
 
 export type ServerMember = Awaited<ReturnType<typeof createServerMember>>;
+
+interface ServerMemberOptions {
+  clientAddress?: string;
+  database?: Firestore;
+}
 
 /** A matcher for `rejects.toMatchObject`. */
 export function matchErrorCode(code: ServerErrorCode) {
@@ -31,13 +38,13 @@ export function matchErrorCode(code: ServerErrorCode) {
 }
 
 /** Returns everything stored under the list `listId`. Tasks are sorted by title. */
-export async function readListContent(listId: string) {
-  const reference = firestore.doc(`lists/${listId}`);
+export async function readListContent(listId: string, database = firestore) {
+  const reference = database.doc(`lists/${listId}`);
   const [list, tasks, events, invites] = await Promise.all([
     reference.get(),
     reference.collection('tasks').orderBy('title').get(),
     reference.collection('events').get(),
-    firestore.collection('invites').where('listId', '==', listId).get(),
+    database.collection('invites').where('listId', '==', listId).get(),
   ]);
   return {
     list: list.exists ? listDocumentSchema.parse(list.data()) : null,
@@ -50,21 +57,21 @@ export async function readListContent(listId: string) {
 /** Creates a member with a solo list and no device. `clock.offsetMs` shifts the time of their calls. */
 export async function createServerMember(
   displayName: string,
-  clientAddress: string = randomUUID(),
+  { clientAddress = randomUUID(), database = firestore }: ServerMemberOptions = {},
 ) {
   const clock = { offsetMs: 0 };
-  const dependencies = { auth, firestore, getNowMs: () => Date.now() + clock.offsetMs };
+  const dependencies = { auth, firestore: database, getNowMs: () => Date.now() + clock.offsetMs };
   const { uid: id } = await auth.createUser({});
   const caller = { userId: id, clientAddress };
   const { listId: firstListId } = await ensureMembership(dependencies, id);
-  await firestore.doc(`members/${id}`).update({ displayName });
+  await database.doc(`members/${id}`).update({ displayName });
 
   async function readMember() {
-    return memberSchema.parse((await firestore.doc(`members/${id}`).get()).data());
+    return memberSchema.parse((await database.doc(`members/${id}`).get()).data());
   }
 
   async function readContent() {
-    return readListContent((await readMember()).listId);
+    return readListContent((await readMember()).listId, database);
   }
 
   async function readTitles() {
@@ -77,7 +84,7 @@ export async function createServerMember(
     const ids = { listId: list.id, memberId: id, partnerId: getPartnerId(list, id) };
     const builder = createListBuilder({ ...ids, nowMs: Date.now(), timeZone: 'UTC' });
     buildList(builder);
-    await writeRecords(firestore, builder.getRecords());
+    await writeRecords(database, builder.getRecords());
     return builder.getRecords();
   }
 
@@ -100,15 +107,18 @@ export async function createServerMember(
 }
 
 /** Creates Maya with a live `code`, and Sam, who has not used it. */
-export async function createInvitation() {
-  const [maya, sam] = await Promise.all([createServerMember('Maya'), createServerMember('Sam')]);
+export async function createOpenInvite(options?: ServerMemberOptions) {
+  const [maya, sam] = await Promise.all([
+    createServerMember('Maya', options),
+    createServerMember('Sam', options),
+  ]);
   const { code } = await maya.createInvite();
   return { maya, sam, code };
 }
 
 /** Creates Maya, and Sam, who has joined her list with `code`. */
 export async function createPair() {
-  const invitation = await createInvitation();
+  const invitation = await createOpenInvite();
   await invitation.sam.joinList(invitation.code);
   return invitation;
 }

@@ -9,7 +9,7 @@ import { createSoloList, findMember } from './memberDocuments';
 
 const PROVIDER_IDS = ['apple.com', 'google.com'];
 
-/** An unverified address does not count: any client can put one on its own Auth user. */
+/** An unverified address does not count, because a client can put one on its own Auth user. */
 export function isSavedAccount(user: UserRecord): boolean {
   return (
     user.emailVerified || user.providerData.some((info) => PROVIDER_IDS.includes(info.providerId))

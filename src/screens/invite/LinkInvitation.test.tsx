@@ -11,7 +11,10 @@ import { renderInviteScreen, renderMembershipApp } from '../../../tests/support/
 import { advanceTime, MEMBER_ID, pressByRole } from '../../../tests/support/renderApp';
 import { DEFAULT_DISPLAY_NAME } from '../../domain/member';
 
-jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn(() => null) }));
+jest.mock('expo-linking', () => ({
+  getLinkingURL: jest.fn(() => null),
+  clearInitialURL: jest.fn(),
+}));
 
 const INVITE_URL = `https://eitherway.example/join/${INVITER_CODE}`;
 const CONFIRMATION_HEADING = { name: 'Join Alex’s list?' };

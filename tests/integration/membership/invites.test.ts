@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
 import {
-  createInvitation,
+  createOpenInvite,
   createPair,
   createServerMember,
   matchErrorCode,
@@ -8,7 +8,7 @@ import {
 
 describe('createInvite', () => {
   test('returns six characters without O, I, 0 or 1', async () => {
-    const { code } = await createInvitation();
+    const { code } = await createOpenInvite();
 
     expect(code).toMatch(/^[A-HJ-NP-Z2-9]{6}$/);
   });
@@ -22,7 +22,7 @@ describe('createInvite', () => {
   });
 
   test('keeps the record for 30 days past the expiry', async () => {
-    const { maya } = await createInvitation();
+    const { maya } = await createOpenInvite();
 
     const [invite] = (await maya.readContent()).invites;
 
@@ -30,20 +30,20 @@ describe('createInvite', () => {
   });
 
   test('returns the live code again', async () => {
-    const { maya, code } = await createInvitation();
+    const { maya, code } = await createOpenInvite();
 
     expect((await maya.createInvite()).code).toBe(code);
   });
 
   test('replaces an expired code', async () => {
-    const { maya, code } = await createInvitation();
+    const { maya, code } = await createOpenInvite();
     maya.clock.offsetMs = 48 * HOUR_MS;
 
     expect((await maya.createInvite()).code).not.toBe(code);
   });
 
   test('leaves one live code after concurrent regenerations', async () => {
-    const { maya } = await createInvitation();
+    const { maya } = await createOpenInvite();
     const request = { shouldRegenerateCode: true };
 
     await Promise.all([maya.createInvite(request), maya.createInvite(request)]);
@@ -60,13 +60,13 @@ describe('createInvite', () => {
 
 describe('getInvitePreview', () => {
   test('returns only the name of the inviter', async () => {
-    const { sam, code } = await createInvitation();
+    const { sam, code } = await createOpenInvite();
 
     expect(await sam.getInvitePreview(code)).toEqual({ inviterName: 'Maya' });
   });
 
   test('leaves the code unused', async () => {
-    const { maya, sam, code } = await createInvitation();
+    const { maya, sam, code } = await createOpenInvite();
 
     await sam.getInvitePreview(code);
 
@@ -76,14 +76,14 @@ describe('getInvitePreview', () => {
 
 describe.each(['getInvitePreview', 'joinList'] as const)('%s', (functionName) => {
   test('accepts a code in lower case with separators', async () => {
-    const { sam, code } = await createInvitation();
+    const { sam, code } = await createOpenInvite();
     const text = ` ${code.slice(0, 3)}-${code.slice(3)} `.toLowerCase();
 
     await expect(sam[functionName](text)).resolves.toBeDefined();
   });
 
   test('accepts a code in its last minutes', async () => {
-    const { sam, code } = await createInvitation();
+    const { sam, code } = await createOpenInvite();
     sam.clock.offsetMs = 48 * HOUR_MS - 2 * MINUTE_MS;
 
     await expect(sam[functionName](code)).resolves.toBeDefined();
@@ -96,14 +96,14 @@ describe.each(['getInvitePreview', 'joinList'] as const)('%s', (functionName) =>
   });
 
   test('refuses a code that a new one revoked', async () => {
-    const { maya, sam, code } = await createInvitation();
+    const { maya, sam, code } = await createOpenInvite();
     await maya.createInvite({ shouldRegenerateCode: true });
 
     await expect(sam[functionName](code)).rejects.toMatchObject(matchErrorCode('inviteInvalid'));
   });
 
   test('reports a code as expired after the inviter has replaced it', async () => {
-    const { maya, sam, code } = await createInvitation();
+    const { maya, sam, code } = await createOpenInvite();
     maya.clock.offsetMs = sam.clock.offsetMs = 48 * HOUR_MS;
     await maya.createInvite();
 
@@ -111,7 +111,7 @@ describe.each(['getInvitePreview', 'joinList'] as const)('%s', (functionName) =>
   });
 
   test('refuses the inviter’s own code', async () => {
-    const { maya, code } = await createInvitation();
+    const { maya, code } = await createOpenInvite();
 
     await expect(maya[functionName](code)).rejects.toMatchObject(matchErrorCode('inviteOwn'));
   });
@@ -131,7 +131,7 @@ describe.each(['getInvitePreview', 'joinList'] as const)('%s', (functionName) =>
   });
 
   test('refuses a caller who has a partner', async () => {
-    const [{ sam }, { code }] = await Promise.all([createPair(), createInvitation()]);
+    const [{ sam }, { code }] = await Promise.all([createPair(), createOpenInvite()]);
 
     await expect(sam[functionName](code)).rejects.toMatchObject(matchErrorCode('alreadyPaired'));
   });

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../../../src/domain/time';
 import {
-  createInvitation,
+  createOpenInvite,
   createPair,
   createServerMember,
   matchErrorCode,
@@ -8,7 +8,7 @@ import {
 } from '../../support/membershipServer';
 
 test('adds the joiner to the inviter’s list', async () => {
-  const { maya, sam, code } = await createInvitation();
+  const { maya, sam, code } = await createOpenInvite();
 
   const member = await sam.joinList(code);
 
@@ -17,7 +17,7 @@ test('adds the joiner to the inviter’s list', async () => {
 });
 
 test.each(['merge', 'discard'] as const)('deletes the solo list after a %s', async (strategy) => {
-  const { sam, code } = await createInvitation();
+  const { sam, code } = await createOpenInvite();
   await sam.createInvite();
   await sam.seedRecords((builder) => builder.completeTask(builder.addTask('Buy milk')));
 
@@ -28,7 +28,7 @@ test.each(['merge', 'discard'] as const)('deletes the solo list after a %s', asy
 });
 
 test('brings no task along on a discard', async () => {
-  const { maya, sam, code } = await createInvitation();
+  const { maya, sam, code } = await createOpenInvite();
   await maya.seedRecords((builder) => builder.addTask('Buy milk'));
   await sam.seedRecords((builder) => builder.addTask('Fix the bike'));
 
@@ -41,7 +41,7 @@ test.each([
   ['an open task', false],
   ['only Done history', true],
 ])('requires a merge strategy from a joiner with %s', async (_description, isCompleted) => {
-  const { sam, code } = await createInvitation();
+  const { sam, code } = await createOpenInvite();
   await sam.seedRecords((builder) => {
     const taskId = builder.addTask('Fix the bike');
     if (isCompleted) builder.completeTask(taskId);
@@ -51,7 +51,7 @@ test.each([
 });
 
 test('changes nothing when a discarding join fails', async () => {
-  const { maya, sam, code } = await createInvitation();
+  const { maya, sam, code } = await createOpenInvite();
   await sam.seedRecords((builder) => builder.addTask('Fix the bike'));
   const readState = () => Promise.all([maya.readContent(), sam.readContent(), sam.readMember()]);
   const expectedState = await readState();
@@ -63,7 +63,7 @@ test('changes nothing when a discarding join fails', async () => {
 });
 
 test('repeats a join without another effect', async () => {
-  const { sam, code } = await createInvitation();
+  const { sam, code } = await createOpenInvite();
   await sam.seedRecords((builder) => builder.addTask('Fix the bike'));
   const expectedMember = await sam.joinList(code, 'merge');
   const expectedContent = await sam.readContent();
@@ -81,7 +81,7 @@ test('marks the code as used', async () => {
 });
 
 test('admits exactly one of several concurrent joiners', async () => {
-  const { maya, sam, code } = await createInvitation();
+  const { maya, sam, code } = await createOpenInvite();
   const joiners = [sam, await createServerMember('Alex'), await createServerMember('Noor')];
 
   const results = await Promise.allSettled(joiners.map((joiner) => joiner.joinList(code)));
@@ -92,7 +92,7 @@ test('admits exactly one of several concurrent joiners', async () => {
 });
 
 test('puts two members who use each other’s codes at once on one list', async () => {
-  const { maya, sam, code } = await createInvitation();
+  const { maya, sam, code } = await createOpenInvite();
   const { code: samCode } = await sam.createInvite();
 
   await Promise.allSettled([sam.joinList(code), maya.joinList(samCode)]);

@@ -1,7 +1,7 @@
 import { deleteMember } from '../../../functions/src/membership/memberRemoval';
 import { DAY_MS } from '../../../src/domain/time';
 import {
-  createInvitation,
+  createOpenInvite,
   createPair,
   firestore,
   matchErrorCode,
@@ -62,7 +62,7 @@ describe.each([
   });
 
   test('revokes the open invite', async () => {
-    const { maya, sam, code } = await createInvitation();
+    const { maya, sam, code } = await createOpenInvite();
 
     await removeMember(maya);
 
@@ -127,7 +127,7 @@ test('keeps the list for one of two members who leave at once', async () => {
 });
 
 test('deletes the list with its last member', async () => {
-  const { maya } = await createInvitation();
+  const { maya } = await createOpenInvite();
   await maya.seedRecords((builder) => builder.completeTask(builder.addTask('Buy milk')));
 
   await deleteMember(maya.dependencies, maya.id);

@@ -1,9 +1,12 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
 import type { ListBuilder } from '../../../dev/sampleData/listBuilder';
 import { MAX_OPEN_TASK_COUNT } from '../../../src/domain/limits';
 import type { Task } from '../../../src/domain/task';
 import { DAY_MS } from '../../../src/domain/time';
 import {
-  createInvitation,
+  app,
+  createOpenInvite,
   createPair,
   firestore,
   matchErrorCode,
@@ -20,7 +23,7 @@ async function updateOnlyTask(member: ServerMember, changes: Partial<Task>) {
 }
 
 test('moves an open task of any age as its next version', async () => {
-  const { maya, sam, code } = await createInvitation();
+  const { maya, sam, code } = await createOpenInvite();
   const { tasks } = await sam.seedRecords((builder) =>
     builder.addTask('Water plants every Sunday', { assignee: 'me', ageMs: 90 * DAY_MS }),
   );
@@ -32,7 +35,7 @@ test('moves an open task of any age as its next version', async () => {
 });
 
 test('moves a completion under its id as an imported event', async () => {
-  const { maya, sam, code } = await createInvitation();
+  const { maya, sam, code } = await createOpenInvite();
   const { events } = await sam.seedRecords((builder) =>
     builder.completeTask(builder.addTask('Fix the bike')),
   );
@@ -48,7 +51,7 @@ test('moves a completion under its id as an imported event', async () => {
 });
 
 test('renews syncedAt, so that the inviter’s listeners receive the records', async () => {
-  const { maya, sam, code } = await createInvitation();
+  const { maya, sam, code } = await createOpenInvite();
   const age = { ageMs: 29 * DAY_MS };
   await sam.seedRecords((builder) => builder.completeTask(builder.addTask('Fix it', age), age));
 
@@ -59,7 +62,7 @@ test('renews syncedAt, so that the inviter’s listeners receive the records', a
 });
 
 test('omits history that is older than 30 days', async () => {
-  const { maya, sam, code } = await createInvitation();
+  const { maya, sam, code } = await createOpenInvite();
   const age = { ageMs: 31 * DAY_MS };
   await sam.seedRecords((builder) => builder.completeTask(builder.addTask('Fix it', age), age));
 
@@ -69,7 +72,7 @@ test('omits history that is older than 30 days', async () => {
 });
 
 test('omits a deleted task', async () => {
-  const { maya, sam, code } = await createInvitation();
+  const { maya, sam, code } = await createOpenInvite();
   await sam.seedRecords((builder) => builder.addTask('Fix the bike'));
   await updateOnlyTask(sam, { status: 'deleted', deletedAt: Date.now() });
 
@@ -79,8 +82,11 @@ test('omits a deleted task', async () => {
 });
 
 describe('the open task limit', () => {
+  // The emulator scans all of a database's tasks for each listener, which slows other tests down.
+  const database = getFirestore(app, 'large-lists');
+
   test('allows a merge that reaches it', async () => {
-    const { maya, sam, code } = await createInvitation();
+    const { maya, sam, code } = await createOpenInvite({ database });
     await sam.seedRecords((builder) => addTasks(builder, MAX_OPEN_TASK_COUNT));
 
     await sam.joinList(code, 'merge');
@@ -89,7 +95,7 @@ describe('the open task limit', () => {
   });
 
   test('refuses a merge that exceeds it', async () => {
-    const { maya, sam, code } = await createInvitation();
+    const { maya, sam, code } = await createOpenInvite({ database });
     await maya.seedRecords((builder) => addTasks(builder, MAX_OPEN_TASK_COUNT));
     await sam.seedRecords((builder) => builder.addTask('Fix the bike'));
 

@@ -4,7 +4,7 @@ import { consumeRateLimits, type RateLimit } from '../../../functions/src/rateLi
 import { getServerErrorCode } from '../../../src/domain/serverError';
 import { MINUTE_MS } from '../../../src/domain/time';
 import {
-  createInvitation,
+  createOpenInvite,
   createServerMember,
   firestore,
   matchErrorCode,
@@ -71,14 +71,14 @@ describe('failed codes', () => {
   }
 
   test('block a member’s valid code after ten', async () => {
-    const { sam, code } = await createInvitation();
+    const { sam, code } = await createOpenInvite();
     await failCodes(sam, 10);
 
     await expect(sam.joinList(code)).rejects.toMatchObject(RATE_LIMITED);
   });
 
   test('stop counting after 15 minutes', async () => {
-    const { maya, sam, code } = await createInvitation();
+    const { maya, sam, code } = await createOpenInvite();
     await failCodes(sam, 10);
     sam.clock.offsetMs = 15 * MINUTE_MS;
 
@@ -86,7 +86,7 @@ describe('failed codes', () => {
   });
 
   test('exclude a successful preview', async () => {
-    const { maya, sam, code } = await createInvitation();
+    const { maya, sam, code } = await createOpenInvite();
     await failCodes(sam, 9);
     await sam.getInvitePreview(code);
 
@@ -96,9 +96,9 @@ describe('failed codes', () => {
   test('block a new member at the same address after thirty', async () => {
     const clientAddress = randomUUID();
     for (const name of ['Alex', 'Noor', 'Kai']) {
-      await failCodes(await createServerMember(name, clientAddress), 10);
+      await failCodes(await createServerMember(name, { clientAddress }), 10);
     }
-    const sam = await createServerMember('Sam', clientAddress);
+    const sam = await createServerMember('Sam', { clientAddress });
 
     await expect(sam.joinList(UNKNOWN_CODE)).rejects.toMatchObject(RATE_LIMITED);
   });
