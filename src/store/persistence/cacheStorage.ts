@@ -50,10 +50,12 @@ async function readRecords<Value extends CacheRecord>(
   keys: string[],
   schema: z.ZodType<Value>,
 ): Promise<{ records: Map<string, Value>; unreadableKeys: string[] }> {
+  // Parsing the records is most of a launch's JavaScript time.
+  const compiledSchema = z.compile(schema);
   const records = new Map<string, Value>();
   const unreadableKeys: string[] = [];
   for (const [key, text] of await storage.multiGet(keys)) {
-    const record = deserializeValue(text, schema);
+    const record = deserializeValue(text, compiledSchema);
     if (record) records.set(record.id, record);
     else unreadableKeys.push(key);
   }
