@@ -120,3 +120,8 @@ export function getEffectiveDueDate(task: Task): LocalDate | null {
 export function isReady(task: Task, today: LocalDate): boolean {
   return task.status === 'open' && (getEffectiveDueDate(task) ?? today) <= today;
 }
+
+/** Returns whether `task` has left the List because its latest change is a completion. */
+export function isJustCompleted(task: Task, today: LocalDate): boolean {
+  return task.lastEventId === task.completionId && !isReady(task, today);
+}

@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { ListBuilder } from '../../dev/sampleData/listBuilder';
-import { COMPLETION_HOLD_MS } from '../../src/screens/list/useDisplayedItems';
+import { COMPLETION_HOLD_MS } from '../../src/screens/shared/useDisplayedItems';
 import { advanceTime } from './renderApp';
 
 export function addOneTaskPerSection(builder: ListBuilder) {

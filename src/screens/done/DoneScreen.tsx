@@ -5,7 +5,7 @@ import { useFeedbackState, useListState, useServices } from '../../hooks/useApp'
 import { useTaskActions } from '../../hooks/useTaskActions';
 import type { TabRouteProps } from '../../navigation/routes';
 import type { DoneEntry } from '../../store/doneSelectors';
-import { ListSkeleton } from '../list/ListSkeleton';
+import { LoadingList } from '../shared/LoadingList';
 import { SlidingList } from '../shared/SlidingList';
 import { TabScreen } from '../shared/TabScreen';
 import { EMPTY_LIST_KEY, useRowFocus } from '../shared/useRowFocus';
@@ -80,7 +80,7 @@ export function DoneScreen({ route, navigation }: TabRouteProps<'Done'>): ReactE
           getItemType={(key) => itemsByKey.get(key)?.type}
           renderItem={renderItem}
           ListHeaderComponent={<DoneHeader hasEntries={keys.length > 0} />}
-          ListEmptyComponent={isLoadingList ? ListSkeleton : emptyState}
+          ListEmptyComponent={isLoadingList ? LoadingList : emptyState}
           onLoad={() => setHasLayout(true)}
           onScrollBeginDrag={clearTaskParameter}
         />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useListState } from '../../hooks/useApp';
-import { useDisplayedItems, type ListRef } from '../list/useDisplayedItems';
+import { useDisplayedItems, type ListRef } from '../shared/useDisplayedItems';
 import { selectDoneItems, type DoneItem } from './doneItems';
 
 interface DoneItems extends ReturnType<typeof useDisplayedItems> {

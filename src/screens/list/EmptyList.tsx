@@ -9,15 +9,13 @@ import { TextLink } from '../../components/TextLink';
 import { useListState } from '../../hooks/useApp';
 import { selectDoneEntries } from '../../store/doneSelectors';
 import type { ListState } from '../../store/listState';
-import { selectIsOffline } from '../../store/syncSelectors';
 import { selectTaskSections } from '../../store/taskSelectors';
-import { ListSkeleton } from './ListSkeleton';
+import { LoadingList } from '../shared/LoadingList';
 
 const CONTENT = {
   noTasks: { title: 'No tasks yet.', message: 'Add one below.' },
   allDone: { title: 'All done.', message: 'Nothing left for today.' },
   noMatch: { title: 'Nothing for you.', message: 'Everything that’s left is in Theirs.' },
-  notLoaded: { title: 'Your list is on its way.', message: 'It loads as soon as you’re online.' },
 };
 
 /** The header, the add field, the tab bar and this message take about this much of the window. */
@@ -33,7 +31,7 @@ interface EmptyListProps {
 }
 
 function getEmptyReason(state: ListState, isFiltered: boolean): keyof typeof CONTENT | 'loading' {
-  if (state.isLoadingList) return selectIsOffline(state) ? 'notLoaded' : 'loading';
+  if (state.isLoadingList) return 'loading';
   if (isFiltered && selectTaskSections(state).partner.length > 0) return 'noMatch';
   return selectDoneEntries(state)[0]?.completedDate === state.today ? 'allDone' : 'noTasks';
 }
@@ -47,7 +45,7 @@ export function EmptyList({ isFiltered, onClearFilter, ref }: EmptyListProps): R
   const reason = useListState((state) => getEmptyReason(state, isFiltered));
   const isFirstRun = useListState(selectIsFirstRun);
   const freeHeight = Math.max(0, useWindowDimensions().height - OCCUPIED_HEIGHT_PX);
-  if (reason === 'loading') return <ListSkeleton />;
+  if (reason === 'loading') return <LoadingList />;
 
   const { title, message } = CONTENT[reason];
   const markWidth = freeHeight < MIN_FREE_HEIGHT_PX ? COMPACT_MARK_WIDTH_PX : undefined;

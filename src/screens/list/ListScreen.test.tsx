@@ -135,6 +135,14 @@ describe('states', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading your list' })).toBeOnTheScreen();
   });
 
+  test('explains that a joined list cannot load offline', async () => {
+    const { client } = await renderApp();
+
+    act(() => client.listStore.setState({ isLoadingList: true, isNetworkConnected: false }));
+
+    expect(screen.getByText('It loads as soon as you’re online.')).toBeOnTheScreen();
+  });
+
   test('counts the changes to sync while offline', async () => {
     const { device } = await renderApp();
     act(() => device.network.setConnected(false));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
   useEffect,
@@ -17,14 +17,14 @@ import { useShallow } from 'zustand/react/shallow';
 import { useListState } from '../../hooks/useApp';
 import type { TaskActions } from '../../hooks/useTaskActions';
 import { selectTaskSections } from '../../store/taskSelectors';
+import { SlidingList } from '../shared/SlidingList';
 import type { TabScrollProps } from '../shared/TabScreen';
+import { useDisplayedItems } from '../shared/useDisplayedItems';
 import { EMPTY_LIST_KEY, useRowFocus } from '../shared/useRowFocus';
 import { EmptyList } from './EmptyList';
 import { getItemKeys, isSectionKey } from './itemKeys';
 import { SectionHeading } from './rows/SectionHeading';
 import { TaskRow, type RowCallbacks } from './rows/TaskRow';
-import { SlidingCell, SlidingContext } from './SlidingCell';
-import { useDisplayedItems } from './useDisplayedItems';
 import { useHighlights } from './useHighlights';
 
 export interface TaskListHandle {
@@ -43,10 +43,6 @@ interface TaskListProps {
   ref: Ref<TaskListHandle>;
 }
 
-function getItemKey(key: string): string {
-  return key;
-}
-
 function getItemType(key: string): string {
   return isSectionKey(key) ? 'heading' : 'task';
 }
@@ -59,7 +55,8 @@ export function TaskList(props: TaskListProps): ReactElement {
   const currentKeys = useListState(
     useShallow((state) => getItemKeys(selectTaskSections(state), isFiltered)),
   );
-  const { keys, isSliding, setIsTouching } = useDisplayedItems(listRef, currentKeys);
+  const items = useDisplayedItems(listRef, currentKeys);
+  const { keys, setIsTouching } = items;
   const { colorsByTaskId, highlightTasks } = useHighlights();
   const [swipedTaskId, setSwipedTaskId] = useState<string | null>(null);
   const scrollTargetRef = useRef<string | null>(null);
@@ -104,7 +101,6 @@ export function TaskList(props: TaskListProps): ReactElement {
     }),
     [actions, registerView, followRow, navigation, setIsTouching],
   );
-  const sliding = useMemo(() => ({ keys, isSliding }), [keys, isSliding]);
 
   function renderItem({ item: key }: { item: string }): ReactElement {
     if (isSectionKey(key)) return <SectionHeading assignee={key} />;
@@ -119,34 +115,25 @@ export function TaskList(props: TaskListProps): ReactElement {
   }
 
   return (
-    <SlidingContext value={sliding}>
-      <FlashList
-        {...scrollProps}
-        ref={listRef}
-        data={keys}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        renderItem={renderItem}
-        CellRendererComponent={SlidingCell}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyList
-            ref={(view) => registerView(EMPTY_LIST_KEY, view)}
-            isFiltered={isFiltered}
-            onClearFilter={onClearFilter}
-          />
-        }
-        ListFooterComponent={<View style={{ height: bottomInset }} />}
-        contentContainerStyle={[scrollProps.contentContainerStyle, { paddingBottom: 0 }]}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        // A scroll or a swipe cancels the touch, and reports its own end.
-        onTouchStart={() => setIsTouching(true)}
-        onTouchEnd={() => setIsTouching(false)}
-        onScrollBeginDrag={() => setSwipedTaskId(null)}
-        onScrollEndDrag={() => setIsTouching(false)}
-      />
-    </SlidingContext>
+    <SlidingList
+      {...scrollProps}
+      ref={listRef}
+      items={items}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyList
+          ref={(view) => registerView(EMPTY_LIST_KEY, view)}
+          isFiltered={isFiltered}
+          onClearFilter={onClearFilter}
+        />
+      }
+      ListFooterComponent={<View style={{ height: bottomInset }} />}
+      contentContainerStyle={[scrollProps.contentContainerStyle, { paddingBottom: 0 }]}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => setSwipedTaskId(null)}
+    />
   );
 }

@@ -1,6 +1,4 @@
 import { assigneeRoleSchema, type AssigneeRole } from '../../domain/assignee';
-import { isReady, type Task } from '../../domain/task';
-import type { LocalDate } from '../../domain/time';
 import type { TaskSections } from '../../store/taskSelectors';
 
 // An item of the List is a key: an AssigneeRole for a section heading, or else a task id.
@@ -16,9 +14,4 @@ export function getItemKeys(sections: TaskSections, isFiltered: boolean): string
   return SECTION_KEYS.filter((role) => sections[role].length > 0)
     .filter((role) => !isFiltered || role !== 'partner')
     .flatMap((role) => [role, ...sections[role].map((task) => task.id)]);
-}
-
-/** Returns whether `task` has left the List because its latest change is a completion. */
-export function isJustCompleted(task: Task, today: LocalDate): boolean {
-  return task.lastEventId === task.completionId && !isReady(task, today);
 }

@@ -5,10 +5,10 @@ import { useShallow } from 'zustand/react/shallow';
 import { useListState } from '../../hooks/useApp';
 import type { TabRouteProps } from '../../navigation/routes';
 import { selectRecurringSections } from '../../store/recurringSelectors';
-import { ListSkeleton } from '../list/ListSkeleton';
-import { useDisplayedItems } from '../list/useDisplayedItems';
+import { LoadingList } from '../shared/LoadingList';
 import { SlidingList } from '../shared/SlidingList';
 import { TabScreen } from '../shared/TabScreen';
+import { useDisplayedItems } from '../shared/useDisplayedItems';
 import { EMPTY_LIST_KEY, useRowFocus } from '../shared/useRowFocus';
 import { RecurringEmptyState } from './RecurringEmptyState';
 import { RecurringHeader, RecurringSectionHeading } from './RecurringHeadings';
@@ -68,7 +68,7 @@ export function RecurringScreen({ navigation }: TabRouteProps<'Recurring'>): Rea
           getItemType={getItemType}
           renderItem={renderItem}
           ListHeaderComponent={RecurringHeader}
-          ListEmptyComponent={isLoadingList ? ListSkeleton : emptyState}
+          ListEmptyComponent={isLoadingList ? LoadingList : emptyState}
         />
       )}
     </TabScreen>

@@ -1,11 +1,11 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 
-import { SlidingCell, SlidingContext } from '../list/SlidingCell';
-import type { ListRef, useDisplayedItems } from '../list/useDisplayedItems';
+import { SlidingCell, SlidingContext } from './SlidingCell';
+import type { DisplayedItems, ListRef } from './useDisplayedItems';
 
 interface SlidingListProps extends Omit<FlashListProps<string>, 'data'> {
-  items: ReturnType<typeof useDisplayedItems>;
+  items: DisplayedItems;
   ref: ListRef;
 }
 

@@ -8,7 +8,7 @@ import { isReady, type Task } from '../../../domain/task';
 import { useListState } from '../../../hooks/useApp';
 import type { ListState } from '../../../store/listState';
 import { selectFailingTaskIds } from '../../../store/syncSelectors';
-import { SyncFailure } from '../rows/SyncFailure';
+import { SyncFailure } from '../../shared/SyncFailure';
 
 function selectUnlistedFailingTasks(state: ListState): Task[] {
   return [...selectFailingTaskIds(state)]

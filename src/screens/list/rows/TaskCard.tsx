@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { AssigneeRole } from '../../../domain/assignee';
 import type { Task } from '../../../domain/task';
+import { isJustCompleted } from '../../../domain/task';
 import { useListState } from '../../../hooks/useApp';
 import { usePartnerName } from '../../../hooks/useMembers';
 import { useToday } from '../../../hooks/useToday';
@@ -18,7 +19,6 @@ import { describeTask } from '../../shared/describeTask';
 import { getAccessibilityActionProps, type RowAction } from '../../shared/rowActions';
 import { TaskBadges } from '../../shared/TaskBadges';
 import { TaskTitle } from '../../shared/TaskTitle';
-import { isJustCompleted } from '../itemKeys';
 import type { HighlightColor } from '../useHighlights';
 
 interface TaskCardProps {

@@ -8,9 +8,9 @@ import type { TaskActions } from '../../../hooks/useTaskActions';
 import { useToday } from '../../../hooks/useToday';
 import { selectMemberIds } from '../../../store/taskSelectors';
 import { getRowActions, type RowAction } from '../../shared/rowActions';
+import { SyncFailure } from '../../shared/SyncFailure';
 import type { HighlightColor } from '../useHighlights';
 import { SwipeContainer } from './SwipeContainer';
-import { SyncFailure } from './SyncFailure';
 import { TaskCard } from './TaskCard';
 
 /** What every row calls. It keeps its identity, so that rows stay memoized. */

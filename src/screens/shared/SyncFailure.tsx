@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { TextLink } from '../../../components/TextLink';
-import type { Task } from '../../../domain/task';
-import { quoteTitle } from '../../../hooks/operationMessages';
-import { useClient, useFeedback, useListState } from '../../../hooks/useApp';
-import { selectFailingTaskIds } from '../../../store/syncSelectors';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { TextLink } from '../../components/TextLink';
+import type { Task } from '../../domain/task';
+import { quoteTitle } from '../../hooks/operationMessages';
+import { useClient, useFeedback, useListState } from '../../hooks/useApp';
+import { selectFailingTaskIds } from '../../store/syncSelectors';
 
 /** Offers Retry and Discard under a task whose change the server keeps refusing. */
 export function SyncFailure({ task }: { task: Task }): ReactElement | null {

@@ -2,10 +2,10 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useState, type RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { isJustCompleted } from '../../domain/task';
 import { useClient } from '../../hooks/useApp';
 import type { ListState } from '../../store/listState';
 import { DURATIONS_MS } from '../../theme/scales';
-import { isJustCompleted } from './itemKeys';
 
 /** How long a completed row stays, ticked and struck through, before the gap closes. */
 export const COMPLETION_HOLD_MS = 400;
@@ -14,7 +14,7 @@ export const TOUCH_HOLD_MS = 2000;
 
 export type ListRef = RefObject<FlashListRef<string> | null>;
 
-interface DisplayedItems {
+export interface DisplayedItems {
   keys: string[];
   /** True while the rows animate to their new positions. */
   isSliding: boolean;
