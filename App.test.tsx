@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
-import { advanceTime, pressByRole, renderApp } from './tests/support/renderApp';
+import { advanceTime, pressByRole, pressTab, renderApp } from './tests/support/renderApp';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
@@ -18,7 +18,7 @@ function renderWithFailedRead() {
 test.each(['Recurring', 'Done', 'Settings'])('opens %s from its tab', async (name) => {
   await renderApp();
 
-  await pressByRole('tab', name);
+  await pressTab(name);
 
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 });

@@ -12,6 +12,7 @@ import { AppContext, useClient, usePreferences, type AppDependencies } from './s
 import { useLaunch } from './src/hooks/useLaunch';
 import { useScreenReaderSettings } from './src/hooks/useScreenReaderSettings';
 import { useSnackbarTimeouts } from './src/hooks/useSnackbarTimeouts';
+import { useUndoScope } from './src/hooks/useUndoScope';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { Announcer } from './src/screens/shared/Announcer';
 import { WidgetConfigurationRoot } from './src/screens/widgetConfiguration/WidgetConfigurationRoot';
@@ -29,6 +30,7 @@ function AppContent(): ReactElement | null {
   const preferences = usePreferences();
   useScreenReaderSettings();
   useSnackbarTimeouts();
+  useUndoScope();
   if (!isLaunched) return null;
   return (
     <ThemeProvider {...preferences}>

@@ -33,6 +33,7 @@ export function SegmentedControl<Value extends string>({
   return (
     <View
       role="radiogroup"
+      collapsable={false}
       aria-label={accessibilityLabel}
       className="flex-row rounded-field bg-surfaceVariant px-[3px]"
     >

@@ -13,6 +13,8 @@ interface SheetProps {
   isVisible: boolean;
   /** Called for a scrim tap, a downward drag, Android's back button and VoiceOver's escape. */
   onClose: () => void;
+  /** Called once the sheet's window can take the keyboard. */
+  onShow?: () => void;
   accessibilityLabel: string;
   children: ReactNode;
 }
@@ -32,6 +34,7 @@ const RetainedContent = memo(
 export function Sheet({
   isVisible,
   onClose,
+  onShow,
   accessibilityLabel,
   children,
 }: SheetProps): ReactElement {
@@ -41,6 +44,7 @@ export function Sheet({
     <Modal
       visible={isVisible}
       onRequestClose={onClose}
+      onShow={onShow}
       aria-label={accessibilityLabel}
       animationType="fade"
       transparent
@@ -57,9 +61,10 @@ export function Sheet({
           >
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
               <View className="flex-1 justify-end px-3" style={{ paddingTop, paddingBottom }}>
+                {/* Hidden, so that the screen reader starts at the heading. */}
                 <Pressable
-                  role="button"
-                  aria-label="Close sheet"
+                  aria-hidden
+                  testID="sheet-scrim"
                   onPress={onClose}
                   style={[StyleSheet.absoluteFill, styles.scrimButton]}
                 />

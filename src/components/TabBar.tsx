@@ -8,9 +8,10 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useFloatingBottomMargin } from './useFloatingBottomMargin';
 
-/** VoiceOver identifies tabs by their container's `tabbar` role, which exists only on iOS. */
+// VoiceOver knows a tab as a button inside a native view with the iOS-only `tabbar` role.
 const CONTAINER_ROLE_PROPS: ViewProps =
   Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface TabBarItem<Key extends string> {
   key: Key;
@@ -35,6 +36,7 @@ export function TabBar<Key extends string>({
   return (
     <View
       {...CONTAINER_ROLE_PROPS}
+      collapsable={false}
       className="absolute inset-x-gutter min-h-tabBar flex-row rounded-full bg-surface px-2.5"
       style={[shadows.floating, { bottom }]}
     >
@@ -44,7 +46,7 @@ export function TabBar<Key extends string>({
         return (
           <Touchable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isActive}
             accessibilityLabel={label}
             onPress={() => onSelect(key)}

@@ -6,7 +6,7 @@ import { IconButton } from './IconButton';
 import { LinkRow } from './LinkRow';
 import { Notice } from './Notice';
 import { StackScreen } from './StackScreen';
-import { TabBar } from './TabBar';
+import { TabBar, TAB_ROLE } from './TabBar';
 import { ToggleRow } from './ToggleRow';
 
 describe('Button', () => {
@@ -91,13 +91,13 @@ describe('TabBar', () => {
 
   test('selects only the active tab', () => {
     render(<TabBar items={items} activeKey="done" onSelect={jest.fn()} />);
-    expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Done');
+    expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveAccessibleName('Done');
   });
 
   test('reports the key of the pressed tab', () => {
     const onSelect = jest.fn();
     render(<TabBar items={items} activeKey="list" onSelect={onSelect} />);
-    fireEvent.press(screen.getByRole('tab', { name: 'Done' }));
+    fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'Done' }));
     expect(onSelect).toHaveBeenCalledWith('done');
   });
 });

@@ -46,7 +46,10 @@ describe('ConfirmSheet', () => {
 
   const dismissals: [string, () => void][] = [
     ['Cancel', () => pressButton('Cancel')],
-    ['a scrim tap', () => pressButton('Close sheet')],
+    [
+      'a scrim tap',
+      () => fireEvent.press(screen.getByTestId('sheet-scrim', { includeHiddenElements: true })),
+    ],
     ['the back button', () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose')],
     ['the escape gesture', () => fireEvent(screen.getByRole('heading'), 'accessibilityEscape')],
     ['a long drag', () => dragSheet(150, 0)],

@@ -26,7 +26,7 @@ describe.each([
   ['padding', ['\uFEFF', '\uFEFF- ', '\u200B', '\u00A0\u00A0', '-\u00A0']],
 ])('a leading %s', (_kind, prefixes) => {
   test.each(prefixes)('%j is removed', (prefix) => {
-    expect(parsePastedList(`${prefix}Buy milk`)).toEqual(['Buy milk']);
+    expect(parsePastedList(`${prefix}Buy milk\nEggs`)).toEqual(['Buy milk', 'Eggs']);
   });
 });
 
@@ -75,3 +75,10 @@ test('collapses inner whitespace', () => {
 test('keeps duplicate lines', () => {
   expect(parsePastedList('Milk\nMilk')).toEqual(['Milk', 'Milk']);
 });
+
+test.each(['5: pick up the keys', '9 - dentist', '(2) pints of milk', '15. March dentist'])(
+  'keeps the number of the single line %j',
+  (line) => {
+    expect(parsePastedList(`${line}\n`)).toEqual([line]);
+  },
+);

@@ -42,6 +42,8 @@ const CHECKBOX_PATTERNS = [/^\[\s?[x✓✔]?\s?\]/i, /^(?:[☐☑☒□✓✔✅
 
 /** The order in which markers nest. Each step removes at most one marker. */
 const MARKER_STEPS = [BULLET_PATTERNS, NUMBERING_PATTERNS, BULLET_PATTERNS, CHECKBOX_PATTERNS];
+/** A single line is no numbered list, so "5: pick up the keys" keeps its number. */
+const SINGLE_LINE_MARKER_STEPS = [BULLET_PATTERNS, CHECKBOX_PATTERNS];
 
 function trimPadding(text: string): string {
   const startIndex = text.search(VISIBLE_CHARACTER_PATTERN);
@@ -61,9 +63,13 @@ function removeMarker(line: string, patterns: RegExp[]): string {
  * the limits on line count and title length.
  */
 export function parsePastedList(text: string): string[] {
-  return text
+  const lines = text
     .replace(WORD_JOINER_PATTERN, '')
     .split(LINE_BREAK_PATTERN)
-    .map((line) => MARKER_STEPS.reduce(removeMarker, trimPadding(line)).replace(/\s+/g, ' '))
+    .map(trimPadding)
+    .filter((line) => line !== '');
+  const markerSteps = lines.length > 1 ? MARKER_STEPS : SINGLE_LINE_MARKER_STEPS;
+  return lines
+    .map((line) => markerSteps.reduce(removeMarker, line).replace(/\s+/g, ' '))
     .filter((entry) => entry !== '' && !DIVIDER_PATTERN.test(entry));
 }

@@ -28,3 +28,9 @@ test.each([
 ])('rejects with "%s"', (expectedError, text, openTaskCount) => {
   expect(parseDraft(text, { openTaskCount })).toEqual({ entries: [], error: expectedError });
 });
+
+test('reads the phrases of several lines although a single one was kept as text', () => {
+  const { entries } = parseDraft('Buy milk\nFeed the cat daily', { isPlainText: true });
+
+  expect(entries[1].title).toBe('Feed the cat');
+});

@@ -14,7 +14,7 @@ export interface TaskDraft {
 }
 
 interface DraftOptions {
-  /** Leaves a repeat phrase in the title. */
+  /** Leaves the repeat phrase of a single line in its title. */
   isPlainText: boolean;
   openTaskCount: number;
 }
@@ -38,9 +38,10 @@ export function parseTaskDraft(
   const countError = findCountError(lines.length, openTaskCount);
   if (countError !== null) return { entries: [], error: countError };
 
+  const isLiteral = isPlainText && lines.length === 1;
   const entries: DraftEntry[] = [];
   for (const [index, line] of lines.entries()) {
-    const { title, repeat } = isPlainText ? { title: line, repeat: null } : parseRepeatPhrase(line);
+    const { title, repeat } = isLiteral ? { title: line, repeat: null } : parseRepeatPhrase(line);
     const result = titleInputSchema.safeParse(title);
     if (!result.success) {
       const location = lines.length > 1 ? `Task ${index + 1}: ` : '';

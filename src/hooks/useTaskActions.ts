@@ -3,10 +3,13 @@ import { useMemo } from 'react';
 import type { AssigneeRole } from '../domain/assignee';
 import { describeAssignee } from '../domain/memberLabel';
 import type { Task } from '../domain/task';
-import type { LocalDate } from '../domain/time';
+import { MINUTE_MS, type LocalDate } from '../domain/time';
 import type { AppliedOperation } from '../store/taskCommands';
 import { describeDeletions, describeResult, describeUndo, quoteTitle } from './operationMessages';
 import { useClient, useFeedbackStore, useServices, type AppDependencies } from './useApp';
+
+/** With a screen reader an Undo stays indefinitely, and must not collect unrelated deletes. */
+const DELETION_GROUP_WINDOW_MS = 5 * MINUTE_MS;
 
 /** The task commands with their haptics, snackbars and announcements. `task` is the one on screen. */
 export interface TaskActions {
@@ -26,6 +29,18 @@ function createTaskActions({
   const { commands, listStore } = client;
   const feedback = feedbackStore.getState().actions;
 
+  /** An undo has no visible effect if the partner has acted on the task too. */
+  function isReverted({ previousTask }: AppliedOperation): boolean {
+    const task = listStore.getState().tasks.get(previousTask.id);
+    return task?.status === previousTask.status && task.nextDueAt === previousTask.nextDueAt;
+  }
+
+  function getRecentDeletions(): AppliedOperation[] {
+    const offer = feedbackStore.getState().snackbars.find((entry) => entry.kind === 'undoDelete');
+    const cutoffMs = services.clock.getNowMs() - DELETION_GROUP_WINDOW_MS;
+    return offer?.operations?.filter(({ operation }) => operation.at > cutoffMs) ?? [];
+  }
+
   function offerUndo(
     kind: 'undo' | 'undoDelete',
     text: string,
@@ -33,7 +48,9 @@ function createTaskActions({
   ): void {
     function undoOperations(): void {
       for (const applied of operations) commands.undoOperation(applied);
-      feedback.announceText(describeUndo(operations));
+      const revertedOperations = operations.filter(isReverted);
+      if (revertedOperations.length > 0) feedback.announceText(describeUndo(revertedOperations));
+      else feedback.showMessage('That task has changed since, so it stays as it is.');
     }
     feedback.showSnackbar({
       kind,
@@ -71,8 +88,7 @@ function createTaskActions({
     deleteTask(task) {
       const applied = commands.deleteTask(task.id);
       if (applied === null) return;
-      const offer = feedbackStore.getState().snackbars.find((entry) => entry.kind === 'undoDelete');
-      const operations = [...(offer?.operations ?? []), applied];
+      const operations = [...getRecentDeletions(), applied];
       offerUndo('undoDelete', describeDeletions(operations), operations);
       feedback.announceText(`You deleted ${quoteTitle(task.title)}. Undo is available`);
     },

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { clearInitialURL } from 'expo-linking';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useFloatingBottomMargin } from '../components/useFloatingBottomMargin';
 import { useServices } from '../hooks/useApp';
@@ -48,6 +49,7 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactElement
   const { linkOrigin } = useServices().config;
   const linking = useMemo(() => createLinkingOptions(linkOrigin), [linkOrigin]);
   const theme = useNavigationTheme();
+  const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
 
   function markReady(): void {
@@ -66,7 +68,7 @@ export function AppNavigator({ onReady }: { onReady: () => void }): ReactElement
             name="TaskEditor"
             getId={({ params }) => params.taskId}
             component={TaskEditorScreen}
-            options={{ animation: 'slide_from_bottom' }}
+            options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
           />
           <Stack.Screen name="Invite" component={InviteScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />

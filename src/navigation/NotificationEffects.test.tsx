@@ -7,8 +7,10 @@ import {
   getTask,
   LIST_ID,
   pressByRole,
+  pressTab,
   renderApp,
 } from '../../tests/support/renderApp';
+import { TAB_ROLE } from '../components/TabBar';
 import type { NotificationKind, NotificationPayload } from '../domain/notificationPayload';
 import { BURST_GAP_MS } from '../sync/notificationBursts';
 import { TARGET_SYNC_TIMEOUT_MS } from '../sync/notificationTarget';
@@ -40,7 +42,7 @@ async function launchApp() {
 }
 
 function expectSelectedTab(name: string) {
-  expect(screen.getByRole('tab', { name })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name })).toBeSelected();
 }
 
 async function expectHighlightedRow(title: string) {
@@ -58,7 +60,7 @@ describe('a tap', () => {
   ] as const)('on $kind highlights "$title" on $tab', async ({ kind, title, tab }) => {
     const { createPayload, tapNotification } = await launchApp();
     const payload = createPayload(kind, title);
-    await pressByRole('tab', 'Recurring');
+    await pressTab('Recurring');
 
     await tapNotification(payload);
 
@@ -105,7 +107,7 @@ describe('a tap', () => {
 
   test('on a reminder opens the List', async () => {
     const { tapNotification } = await launchApp();
-    await pressByRole('tab', 'Done');
+    await pressTab('Done');
 
     await tapNotification({ kind: 'reminder' });
 
@@ -168,7 +170,7 @@ describe('a tap on a completion that has not synced', () => {
 
   test('leaves the user on a tab that they have opened since', async () => {
     const { device } = await tapWhileOffline();
-    await pressByRole('tab', 'Recurring');
+    await pressTab('Recurring');
 
     act(() => device.network.setConnected(true));
     await advanceTime();

@@ -17,7 +17,7 @@ import {
 } from '../support/accountPreview';
 import { getButton } from '../support/pairing';
 import { addTask, openTab, seedList, test, waitForMember } from '../support/preview';
-import { captureNarrowState, captureState, LONGEST_NAMES, SCREENSHOT_DEVICE } from './capture';
+import { captureOtherWidths, captureState, LONGEST_NAMES, SCREENSHOT_DEVICE } from './capture';
 
 async function captureHeading(page: Page, heading: string, name: string) {
   await expectHeading(page, heading);
@@ -34,7 +34,7 @@ test('account: choosing a method', async ({ openDevice }) => {
   await waitForMember(page);
   await openAccount(page);
   await captureHeading(page, 'Keep your list safe', 'save');
-  await captureNarrowState(page, 'account-save');
+  await captureOtherWidths(page, 'account-save');
   await getButton(page, 'Already saved one? Sign in').click();
   await captureHeading(page, 'Welcome back', 'sign-in');
   await continueWithProvider(page, 'Google', createAddress());
@@ -58,7 +58,7 @@ test('account: email code', async ({ openDevice }) => {
   await captureHeading(page, 'Check your email', 'code-sent');
   await enterCode(page, wrongCode);
   await captureAlert(page, '4 tries left', 'code-wrong');
-  await captureNarrowState(page, 'account-code-wrong');
+  await captureOtherWidths(page, 'account-code-wrong');
   await page.clock.setSystemTime(SCREENSHOT_DEVICE.startTime.getTime() + HOUR_MS);
   await expect(getButton(page, 'Send again')).toBeVisible();
   await codeReference.update({ failedAttemptCount: 4 });
@@ -96,7 +96,7 @@ test('account: already in use', async ({ openDevice }) => {
   await openAccount(savedPage);
   await continueWithEmail(savedPage, email);
   await expectHeading(savedPage, 'Your account is saved');
-  await captureNarrowState(savedPage, 'account-saved');
+  await captureOtherWidths(savedPage, 'account-saved');
 
   const page = await openDevice(SCREENSHOT_DEVICE);
   await seedList(page, { ...LONGEST_NAMES, buildList: addSampleTasks });
@@ -105,13 +105,15 @@ test('account: already in use', async ({ openDevice }) => {
   await captureHeading(page, 'You already have an account', 'in-use');
   await getButton(page, 'Sign in to that account').click();
   await captureHeading(page, 'tasks along?', 'merge');
-  await captureNarrowState(page, 'account-merge');
+  await captureOtherWidths(page, 'account-merge');
 });
 
 test('account: credentials lost', async ({ openDevice }) => {
   const page = await openDevice(SCREENSHOT_DEVICE);
   await seedList(page, { buildList: addSampleTasks });
   await removeCredentials(page);
+  await expect(getButton(page, /signed out/)).toBeVisible();
+  await captureState(page, 'list-credentials-lost');
   await getButton(page, /signed out/).click();
   await captureHeading(page, 'You’ve been signed out', 'credentials-lost');
   await getButton(page, 'Continue on a new list').click();
@@ -121,5 +123,5 @@ test('account: credentials lost', async ({ openDevice }) => {
 test('account: the code email', async ({ page }) => {
   await page.setContent(createCodeEmail('482913').html);
   await captureHeading(page, 'Here’s your code', 'email');
-  await captureNarrowState(page, 'account-email');
+  await captureOtherWidths(page, 'account-email');
 });

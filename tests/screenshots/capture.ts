@@ -4,7 +4,10 @@ import { MAX_DISPLAY_NAME_LENGTH, MAX_TITLE_LENGTH } from '../../src/domain/limi
 import type { DeviceOptions } from '../support/preview';
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const NARROW_VIEWPORT = { width: 320, height: 640 };
+const OTHER_VIEWPORTS = [
+  { width: 320, height: 640 },
+  { width: 430, height: 932 },
+];
 /** Covers the longest entry animation. */
 const ANIMATION_FRAME_COUNT = 24;
 
@@ -39,10 +42,12 @@ export async function captureState(page: Page, name: string) {
   }
 }
 
-/** Like `captureState`, at 320 px wide, as `<name>-320-<mode>.png`. */
-export async function captureNarrowState(page: Page, name: string) {
+/** Like `captureState`, on the smallest and the largest phone, as `<name>-<width>-<mode>.png`. */
+export async function captureOtherWidths(page: Page, name: string) {
   const viewport = page.viewportSize()!;
-  await page.setViewportSize(NARROW_VIEWPORT);
-  await captureState(page, `${name}-320`);
+  for (const otherViewport of OTHER_VIEWPORTS) {
+    await page.setViewportSize(otherViewport);
+    await captureState(page, `${name}-${otherViewport.width}`);
+  }
   await page.setViewportSize(viewport);
 }

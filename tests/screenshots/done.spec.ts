@@ -7,7 +7,7 @@ import { writeRecords } from '../../dev/sampleData/serverRecords';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import { openTab, seedList, test, type OpenDevice, type SeedOptions } from '../support/preview';
 import {
-  captureNarrowState,
+  captureOtherWidths,
   captureState,
   LONGEST_NAMES,
   LONGEST_TITLE,
@@ -38,7 +38,7 @@ test('Done, by day', async ({ openDevice }) => {
 
   await expect(page.getByText('back on 23 Jan')).toBeVisible();
   await captureState(page, 'done-by-day');
-  await captureNarrowState(page, 'done-by-day');
+  await captureOtherWidths(page, 'done-by-day');
 });
 
 test('Done, by a former member', async ({ openDevice }) => {
@@ -75,5 +75,5 @@ test('Done, with the longest text', async ({ openDevice }) => {
   });
 
   await expect(page.getByText(LONGEST_TITLE)).toBeVisible();
-  await captureNarrowState(page, 'done-longest');
+  await captureOtherWidths(page, 'done-longest');
 });

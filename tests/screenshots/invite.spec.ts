@@ -4,7 +4,7 @@ import { INVITE_LIFETIME_MS } from '../../src/domain/inviteCode';
 import { createPair, createServerMember } from '../support/membershipServer';
 import { getButton, openInviteScreen, readInviteCode, submitCode } from '../support/pairing';
 import { openTab, seedList, test, type OpenDevice, type SeedOptions } from '../support/preview';
-import { captureNarrowState, captureState, LONGEST_NAMES, SCREENSHOT_DEVICE } from './capture';
+import { captureOtherWidths, captureState, LONGEST_NAMES, SCREENSHOT_DEVICE } from './capture';
 
 /** The device keeps the real time, because the server's clock sets a code's expiry. */
 const { preferences } = SCREENSHOT_DEVICE;
@@ -30,7 +30,7 @@ async function captureText(page: Page, text: string, name: string) {
 test('name and loading', async ({ openDevice }) => {
   const page = await openDevice({ preferences, path: '/join' });
   await captureText(page, 'What’s your name?', 'name');
-  await captureNarrowState(page, 'invite-name');
+  await captureOtherWidths(page, 'invite-name');
 
   await page.route('**/createInvite', () => {});
   await page.getByRole('textbox', { name: 'Your name' }).fill('Maya');
@@ -42,7 +42,7 @@ test('name and loading', async ({ openDevice }) => {
 test('own code', async ({ openDevice }) => {
   const { page } = await openInvite(openDevice);
   await captureText(page, 'Expires in 47 hours', 'code');
-  await captureNarrowState(page, 'invite-code');
+  await captureOtherWidths(page, 'invite-code');
 
   await getButton(page, 'Copy code').click();
   await captureText(page, 'Copied', 'copied');
@@ -57,7 +57,7 @@ test('offline', async ({ openDevice }) => {
   await getButton(page, 'New code').click();
   await submitCode(page, 'R2WD9H');
   await captureText(page, 'Couldn’t get your code', 'offline');
-  await captureNarrowState(page, 'invite-offline');
+  await captureOtherWidths(page, 'invite-offline');
 });
 
 test('join errors', async ({ openDevice }) => {
@@ -95,7 +95,7 @@ test('merge or discard', async ({ openDevice }) => {
   await getButton(page, 'Cancel').click();
   await submitCode(page, await createCode(LONGEST_NAMES.partnerName));
   await expect(page.getByText(LONGEST_NAMES.partnerName)).toBeVisible();
-  await captureNarrowState(page, 'invite-merge');
+  await captureOtherWidths(page, 'invite-merge');
 });
 
 test('partner joined', async ({ openDevice }) => {
@@ -111,7 +111,7 @@ test('link', async ({ openDevice }) => {
   await seedList(page, { displayName: LONGEST_NAMES.displayName, partnerName: null });
   await page.goto(`/join/${await createCode(LONGEST_NAMES.partnerName)}`);
   await captureText(page, 'Invited you', 'link');
-  await captureNarrowState(page, 'invite-link');
+  await captureOtherWidths(page, 'invite-link');
 
   await page.goto(`/join/${await createCode('Sam', INVITE_LIFETIME_MS)}`);
   await captureText(page, 'You can’t use this invite', 'link-expired');
@@ -137,9 +137,9 @@ test('link while paired', async ({ openDevice }) => {
   await seedList(page, LONGEST_NAMES);
   await page.goto('/join/R2WD9H');
   await captureText(page, 'leave this one first', 'paired-link');
-  await captureNarrowState(page, 'invite-paired-link');
+  await captureOtherWidths(page, 'invite-paired-link');
 
   await getButton(page, 'Leave list').click();
   await expect(getButton(page, 'Leave with a copy')).toBeVisible();
-  await captureNarrowState(page, 'invite-leave');
+  await captureOtherWidths(page, 'invite-leave');
 });

@@ -14,7 +14,7 @@ import {
 } from '../support/preview';
 import { dragRow, swipeRow } from '../support/swipe';
 import {
-  captureNarrowState,
+  captureOtherWidths,
   captureState,
   LONGEST_NAMES,
   LONGEST_TITLE,
@@ -48,7 +48,7 @@ for (const [themeIndex, { name }] of THEMES.entries()) {
 test('a solo list, until a partner joins', async ({ openDevice }) => {
   const page = await openDevice({ ...SCREENSHOT_DEVICE, preferences: {} });
   await captureWithText(page, 'No tasks yet.', 'list-first-run');
-  await captureNarrowState(page, 'list-first-run');
+  await captureOtherWidths(page, 'list-first-run');
   const { listId } = await seedList(page, { partnerName: null, buildList: addSampleTasks });
   await captureWithText(page, 'Buy milk', 'list-solo');
   await writeMember(connectAdmin().firestore, { listId, displayName: 'Sam' });
@@ -160,5 +160,5 @@ test('the longest text', async ({ openDevice }) => {
   await swipeRow(page, 'Buy milk', 'left');
   await page.context().setOffline(true);
   await expect(page.getByTestId(/^highlight/)).toHaveCount(0);
-  await captureNarrowState(page, 'list-longest');
+  await captureOtherWidths(page, 'list-longest');
 });

@@ -7,7 +7,7 @@ import { openTab, seedList, test, type OpenDevice } from '../support/preview';
 import { setPermission } from '../support/previewPush';
 import { PUSH_CONTENT } from '../support/pushContent';
 import {
-  captureNarrowState,
+  captureOtherWidths,
   captureState,
   LONGEST_NAMES,
   LONGEST_TITLE,
@@ -48,7 +48,7 @@ test('Notifications, in each permission state', async ({ openDevice }) => {
   await setPermission(page, 'denied');
   await expect(page.getByText('Notifications are off in system settings')).toBeVisible();
   await captureState(page, 'notifications-denied');
-  await captureNarrowState(page, 'notifications-denied');
+  await captureOtherWidths(page, 'notifications-denied');
   await page.getByText('Open settings').click();
   await expect(page.getByText('Open settings')).toBeHidden();
   await captureState(page, 'notifications-granted');
@@ -67,7 +67,7 @@ test('Notifications, the daily reminder', async ({ openDevice }) => {
   await timeRow.click();
   await expect(page.getByRole('radiogroup', { name: 'Hour' })).toBeVisible();
   await captureState(page, 'notifications-reminder-hour');
-  await captureNarrowState(page, 'notifications-reminder-hour');
+  await captureOtherWidths(page, 'notifications-reminder-hour');
 });
 
 test('Notifications, the explanation', async ({ openDevice }) => {
@@ -87,5 +87,5 @@ test('Notifications, the in-app message', async ({ openDevice }) => {
   await captureState(page, 'notifications-message');
   await page.getByRole('button', { name: 'View' }).click();
   await sendPush(page, `${LONGEST_NAMES.partnerName} handed you ${LONGEST_TITLE}`);
-  await captureNarrowState(page, 'notifications-message');
+  await captureOtherWidths(page, 'notifications-message');
 });

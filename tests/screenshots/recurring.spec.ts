@@ -4,7 +4,7 @@ import { addSampleTasks } from '../../dev/sampleData/sampleList';
 import { DAY_MS } from '../../src/domain/time';
 import { openTab, seedList, test, type SeedOptions } from '../support/preview';
 import {
-  captureNarrowState,
+  captureOtherWidths,
   captureState,
   LONGEST_NAMES,
   LONGEST_TITLE,
@@ -50,6 +50,6 @@ for (const { name, eyebrow, ...seedOptions } of STATES) {
     await openTab(page, 'Recurring');
     await expect(page.getByText(eyebrow, { exact: true })).toBeVisible();
     await captureState(page, name);
-    await captureNarrowState(page, name);
+    await captureOtherWidths(page, name);
   });
 }

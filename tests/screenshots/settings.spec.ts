@@ -5,7 +5,7 @@ import { createAddress } from '../support/accountEmail';
 import { continueWithProvider } from '../support/accountPreview';
 import { getButton } from '../support/pairing';
 import { openTab, seedList, test, type OpenDevice, type SeedOptions } from '../support/preview';
-import { captureNarrowState, captureState, LONGEST_NAMES, SCREENSHOT_DEVICE } from './capture';
+import { captureOtherWidths, captureState, LONGEST_NAMES, SCREENSHOT_DEVICE } from './capture';
 
 async function openSettings(openDevice: OpenDevice, options?: SeedOptions) {
   const page = await openDevice(SCREENSHOT_DEVICE);
@@ -60,7 +60,7 @@ test('Settings, editing the name', async ({ openDevice }) => {
   await field.fill(`${LONGEST_NAMES.displayName}ausen`);
   await field.press('Enter');
   await expect(page.getByText('A name can have up to 30 characters.')).toBeVisible();
-  await captureNarrowState(page, 'settings-name-too-long');
+  await captureOtherWidths(page, 'settings-name-too-long');
 });
 
 test('Settings, in each theme', async ({ openDevice }) => {
@@ -76,5 +76,5 @@ test('Settings, with the longest names', async ({ openDevice }) => {
   const page = await openSettings(openDevice, LONGEST_NAMES);
 
   await expect(page.getByText(/^Sharing with Bartholomew/)).toBeVisible();
-  await captureNarrowState(page, 'settings-longest');
+  await captureOtherWidths(page, 'settings-longest');
 });

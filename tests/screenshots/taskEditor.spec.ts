@@ -8,7 +8,7 @@ import type { Task } from '../../src/domain/task';
 import { getButton } from '../support/pairing';
 import { getTaskRow, openTab, seedList, test } from '../support/preview';
 import {
-  captureNarrowState,
+  captureOtherWidths,
   captureState,
   LONGEST_NAMES,
   LONGEST_TITLE,
@@ -46,7 +46,7 @@ test('a weekly task', async ({ openDevice }) => {
   await seedList(page, { buildList: addSampleTasks });
   await openEditor(page, 'Water plants');
   await captureWithText(page, 'editor-weekly', 'Today, then Sun 17 and Wed 20 Jan');
-  await captureNarrowState(page, 'editor-weekly');
+  await captureOtherWidths(page, 'editor-weekly');
 
   await getButton(page, 'Postpone').click();
   await captureWithText(page, 'editor-postpone', 'In three days');
@@ -119,7 +119,7 @@ test('the longest text', async ({ openDevice }) => {
   });
   await openTab(page, 'Recurring');
   await openEditor(page, LONGEST_TITLE);
-  await captureNarrowState(page, 'editor-longest');
+  await captureOtherWidths(page, 'editor-longest');
 });
 
 test('a task that does not exist', async ({ openDevice }) => {

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { getLinkOrigin, LOOPBACK_HOST } from '../../dev/endpoints';
 import { test } from '../support/preview';
-import { captureNarrowState, captureState } from './capture';
+import { captureOtherWidths, captureState } from './capture';
 
 const PAGES = [
   { name: 'join', path: '/join/K7MQ4X', heading: 'You’re invited' },
@@ -16,6 +16,6 @@ for (const { name, path, heading } of PAGES) {
     const page = await openDevice({ path: `${getLinkOrigin(LOOPBACK_HOST)}${path}` });
     await expect(page.getByRole('heading', { name: heading })).toBeVisible();
     await captureState(page, `web-${name}`);
-    await captureNarrowState(page, `web-${name}`);
+    await captureOtherWidths(page, `web-${name}`);
   });
 }

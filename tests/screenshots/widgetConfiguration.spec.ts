@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { addSampleTasks } from '../../dev/sampleData/sampleList';
 import { getTaskRow, seedList, test } from '../support/preview';
 import {
-  captureNarrowState,
+  captureOtherWidths,
   captureState,
   LONGEST_NAMES,
   LONGEST_TITLE,
@@ -35,7 +35,7 @@ test('widget configuration with the longest text', async ({ openDevice }) => {
   await expect(getTaskRow(page, LONGEST_TITLE)).toBeVisible();
   await page.goto(CONFIGURATION_PATH);
   await selectFilter(page, /^Theirs/);
-  await captureNarrowState(page, 'widget-configuration');
+  await captureOtherWidths(page, 'widget-configuration');
 });
 
 test('widget configuration before the first launch', async ({ openDevice }) => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Account } from '../../src/domain/account';
-import { advanceTime, MEMBER_ID, pressByRole, renderApp } from './renderApp';
+import { advanceTime, MEMBER_ID, pressByRole, pressTab, renderApp } from './renderApp';
 
 type RenderOptions = Parameters<typeof renderApp>[0] & { account?: Account };
 
@@ -9,7 +9,7 @@ type RenderOptions = Parameters<typeof renderApp>[0] & { account?: Account };
 export async function renderAccount({ account, ...options }: RenderOptions = {}) {
   const app = await renderApp(options);
   if (account) act(() => app.device.user.setValue({ id: MEMBER_ID, account }));
-  await pressByRole('tab', /Settings/);
+  await pressTab('Settings');
   await pressByRole('button', /^Account/);
   return app;
 }

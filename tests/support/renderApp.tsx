@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App, createAppDependencies } from '../../App';
 import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
+import { TAB_ROLE } from '../../src/components/TabBar';
 import { updateSession } from '../../src/store/sessionTransitions';
 import { createClient, type Client } from '../../src/sync/client';
 import { LIST_ID, MEMBER_ID, NOW_MS, PARTNER_ID } from './factories';
@@ -40,6 +41,10 @@ export async function advanceTime(durationMs = 0) {
 export async function pressByRole(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
+}
+
+export function pressTab(name: string) {
+  return pressByRole(TAB_ROLE, name);
 }
 
 export function getTask(client: Client, title: string) {

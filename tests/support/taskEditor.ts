@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ListBuilder } from '../../dev/sampleData/listBuilder';
 import type { Task } from '../../src/domain/task';
 import type { TaskCommands } from '../../src/store/taskCommands';
-import { advanceTime, pressByRole, renderApp } from './renderApp';
+import { advanceTime, pressByRole, pressTab, renderApp } from './renderApp';
 
 type EditorOptions = Parameters<ListBuilder['addTask']>[1] & {
   partnerName?: string | null;
@@ -22,7 +22,7 @@ export async function renderEditor(text: string, options: EditorOptions = {}) {
       if (completion) builder.completeTask(taskId, completion);
     },
   });
-  if (completion) await pressByRole('tab', 'Recurring');
+  if (completion) await pressTab('Recurring');
   await pressByRole('button', /, assigned to /);
   const editTask = jest.spyOn(app.client.commands, 'editTask');
 

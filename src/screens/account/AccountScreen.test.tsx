@@ -8,6 +8,7 @@ import {
 } from '../../../tests/support/accountScreen';
 import { createPendingSignIn, EMAIL_ACCOUNT } from '../../../tests/support/fakeAccountServices';
 import { getTask, MEMBER_ID, pressByRole } from '../../../tests/support/renderApp';
+import { TAB_ROLE } from '../../components/TabBar';
 
 const WITH_TASK: Parameters<typeof renderAccount>[0] = {
   buildList: (builder) => builder.addTask('Buy milk'),
@@ -62,7 +63,7 @@ describe('saving', () => {
 
     await pressByRole('button', 'Back');
 
-    expect(screen.getByRole('tab', { name: /List/ })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'List' })).toBeOnTheScreen();
   });
 });
 

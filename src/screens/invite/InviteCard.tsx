@@ -9,10 +9,10 @@ import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
 import { INVITE_CODE_LENGTH } from '../../domain/inviteCode';
 import type { Invite } from '../../domain/membershipRequests';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ActionFailure } from '../shared/useServerAction';
 import { CodeTiles } from './CodeTiles';
 import { ShareButtons } from './ShareButtons';
-import { useAnnouncement } from './useAnnouncement';
 import { useExpiryLabel } from './useExpiryLabel';
 import { useInvite } from './useInvite';
 

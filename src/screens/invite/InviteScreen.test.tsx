@@ -9,6 +9,7 @@ import {
   NOW_MS,
   PARTNER_ID,
   pressByRole,
+  pressTab,
 } from '../../../tests/support/renderApp';
 import { DEFAULT_DISPLAY_NAME } from '../../domain/member';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../domain/time';
@@ -172,7 +173,7 @@ test('shows the partner who joins while the screen is open', async () => {
 
 test('tells a paired member the way out when the partner lost their account', async () => {
   await renderMembershipApp({ partnerName: 'Sam' });
-  await pressByRole('tab', 'Settings');
+  await pressTab('Settings');
 
   await pressByRole('button', /^Invite,/);
 

@@ -5,7 +5,7 @@ import { StackScreen } from '../../components/StackScreen';
 import { DEFAULT_DISPLAY_NAME } from '../../domain/member';
 import { useDisplayName, usePartnerName } from '../../hooks/useMembers';
 import type { StackRouteProps } from '../../navigation/routes';
-import { LeaveListSheet } from '../settings/LeaveListSheet';
+import { LeaveListSheet } from '../shared/LeaveListSheet';
 import { InviteCard } from './InviteCard';
 import { InviteHeading } from './InviteHeading';
 import { JoinCard } from './JoinCard';

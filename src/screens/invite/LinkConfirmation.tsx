@@ -5,13 +5,13 @@ import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { RowGroup } from '../../components/RowGroup';
 import { DEFAULT_DISPLAY_NAME } from '../../domain/member';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDisplayName } from '../../hooks/useMembers';
 import { DisplayNameField } from '../shared/DisplayNameField';
 import { useDisplayNameForm } from '../shared/useDisplayNameForm';
 import { InviteHeading } from './InviteHeading';
 import { MemberRow } from './MemberRow';
 import { MergeSheet } from './MergeSheet';
-import { useAnnouncement } from './useAnnouncement';
 import { useJoin } from './useJoin';
 
 export interface LinkConfirmationProps {

@@ -8,12 +8,12 @@ import { RowGroup } from '../../components/RowGroup';
 import { Skeleton } from '../../components/Skeleton';
 import type { InvitePreview } from '../../domain/membershipRequests';
 import type { ServerErrorCode } from '../../domain/serverError';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useListState } from '../../hooks/useApp';
 import { fetchInvitePreview } from '../../sync/membershipFlows';
 import { useServerAction, type ActionFailure } from '../shared/useServerAction';
 import { InviteHeading } from './InviteHeading';
 import { LinkConfirmation, type LinkConfirmationProps } from './LinkConfirmation';
-import { useAnnouncement } from './useAnnouncement';
 
 /** The refusals that a retry cannot change. */
 const PERMANENT_ERROR_CODES: ServerErrorCode[] = [

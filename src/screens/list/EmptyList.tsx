@@ -9,7 +9,7 @@ import { TextLink } from '../../components/TextLink';
 import { useListState } from '../../hooks/useApp';
 import { selectDoneEntries } from '../../store/doneSelectors';
 import type { ListState } from '../../store/listState';
-import { selectTaskSections } from '../../store/taskSelectors';
+import { selectOpenTasks, selectTaskSections } from '../../store/taskSelectors';
 import { LoadingList } from '../shared/LoadingList';
 
 const CONTENT = {
@@ -33,7 +33,8 @@ interface EmptyListProps {
 function getEmptyReason(state: ListState, isFiltered: boolean): keyof typeof CONTENT | 'loading' {
   if (state.isLoadingList) return 'loading';
   if (isFiltered && selectTaskSections(state).partner.length > 0) return 'noMatch';
-  return selectDoneEntries(state)[0]?.completedDate === state.today ? 'allDone' : 'noTasks';
+  const isInUse = selectOpenTasks(state).length > 0 || selectDoneEntries(state).length > 0;
+  return isInUse ? 'allDone' : 'noTasks';
 }
 
 function selectIsFirstRun({ tasks, session }: ListState): boolean {

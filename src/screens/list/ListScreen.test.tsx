@@ -9,13 +9,7 @@ import {
   submitDraft,
   typeDraft,
 } from '../../../tests/support/listScreen';
-import {
-  advanceTime,
-  getTask,
-  PARTNER_ID,
-  pressByRole,
-  renderApp,
-} from '../../../tests/support/renderApp';
+import { advanceTime, getTask, pressByRole, renderApp } from '../../../tests/support/renderApp';
 import { ServerError } from '../../domain/serverError';
 import { DAY_MS, SECOND_MS } from '../../domain/time';
 
@@ -168,29 +162,6 @@ describe('states', () => {
 
     expect(screen.getByRole('button', { name: /signed out/ })).toBeOnTheScreen();
     expect(queryRow('Buy milk')).toBeOnTheScreen();
-  });
-
-  test('tells the remaining member that the partner left', async () => {
-    const { server } = await renderApp();
-
-    server.writeMember(PARTNER_ID, { listId: 'another-list' });
-    await advanceTime();
-
-    expect(screen.getByText(/Their tasks are now in Either/)).toBeOnTheScreen();
-  });
-
-  test.each([
-    [DAY_MS - SECOND_MS, false],
-    [DAY_MS, true],
-  ])('suggests saving the account %d ms after pairing: %s', async (elapsedMs, isSuggested) => {
-    const { client, device } = await renderApp();
-    act(() => client.preferencesStore.setState({ hasAnsweredNotificationPrompt: true }));
-
-    await advanceTime(elapsedMs);
-    act(device.enterForeground);
-    await advanceTime();
-
-    expect(screen.queryByRole('button', { name: 'Save account' }) !== null).toBe(isSuggested);
   });
 });
 

@@ -39,7 +39,11 @@ export function ListScreen({ route, navigation }: TabRouteProps<'List'>): ReactE
       title={title}
       overlay={
         <ListDock onHeightChange={setDockHeight}>
-          <AddField ref={addFieldRef} onAdd={reportAddedTasks} />
+          <AddField
+            ref={addFieldRef}
+            onType={() => taskListRef.current?.holdRows()}
+            onAdd={reportAddedTasks}
+          />
         </ListDock>
       }
     >

@@ -19,7 +19,7 @@ import type { TaskActions } from '../../hooks/useTaskActions';
 import { selectTaskSections } from '../../store/taskSelectors';
 import { SlidingList } from '../shared/SlidingList';
 import type { TabScrollProps } from '../shared/TabScreen';
-import { useDisplayedItems } from '../shared/useDisplayedItems';
+import { useDisplayedItems, type RowHold } from '../shared/useDisplayedItems';
 import { EMPTY_LIST_KEY, useRowFocus } from '../shared/useRowFocus';
 import { EmptyList } from './EmptyList';
 import { getItemKeys, isSectionKey } from './itemKeys';
@@ -27,7 +27,7 @@ import { SectionHeading } from './rows/SectionHeading';
 import { TaskRow, type RowCallbacks } from './rows/TaskRow';
 import { useHighlights } from './useHighlights';
 
-export interface TaskListHandle {
+export interface TaskListHandle extends Pick<RowHold, 'holdRows'> {
   /** Highlights the task, and scrolls to it as soon as it is listed. */
   revealTask(taskId: string): void;
 }
@@ -56,7 +56,7 @@ export function TaskList(props: TaskListProps): ReactElement {
     useShallow((state) => getItemKeys(selectTaskSections(state), isFiltered)),
   );
   const items = useDisplayedItems(listRef, currentKeys);
-  const { keys, setIsTouching } = items;
+  const { keys, holdRows, releaseRows } = items;
   const { colorsByTaskId, highlightTasks } = useHighlights();
   const [swipedTaskId, setSwipedTaskId] = useState<string | null>(null);
   const scrollTargetRef = useRef<string | null>(null);
@@ -74,7 +74,9 @@ export function TaskList(props: TaskListProps): ReactElement {
   const { registerView, followRow } = useRowFocus(taskIds, scrollToKey);
 
   useImperativeHandle(ref, () => ({
+    holdRows,
     revealTask(taskId) {
+      releaseRows();
       scrollTargetRef.current = taskId;
       highlightTasks([taskId], 'accent');
     },
@@ -87,6 +89,8 @@ export function TaskList(props: TaskListProps): ReactElement {
     void scrollToKey(taskId);
   }, [keys, colorsByTaskId, scrollToKey]);
 
+  useEffect(() => navigation.addListener('blur', () => setSwipedTaskId(null)), [navigation]);
+
   const callbacks = useMemo(
     (): RowCallbacks => ({
       actions,
@@ -96,10 +100,10 @@ export function TaskList(props: TaskListProps): ReactElement {
       startSwipe: setSwipedTaskId,
       endSwipe(openTaskId) {
         setSwipedTaskId(openTaskId);
-        setIsTouching(false);
+        releaseRows();
       },
     }),
-    [actions, registerView, followRow, navigation, setIsTouching],
+    [actions, registerView, followRow, navigation, releaseRows],
   );
 
   function renderItem({ item: key }: { item: string }): ReactElement {

@@ -2,7 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { ListBuilder } from '../../../dev/sampleData/listBuilder';
 import { addSampleTasks } from '../../../dev/sampleData/sampleList';
-import { advanceTime, getTask, pressByRole, renderApp } from '../../../tests/support/renderApp';
+import {
+  advanceTime,
+  getTask,
+  pressByRole,
+  pressTab,
+  renderApp,
+} from '../../../tests/support/renderApp';
 import { DAY_MS, SECOND_MS } from '../../domain/time';
 import * as descriptions from '../shared/describeTask';
 
@@ -10,7 +16,7 @@ const DOUBLE_TAP_INTERVAL_MS = 250;
 
 async function renderRecurring(buildList: (builder: ListBuilder) => void = addSampleTasks) {
   const app = await renderApp({ buildList });
-  await pressByRole('tab', 'Recurring');
+  await pressTab('Recurring');
   return app;
 }
 

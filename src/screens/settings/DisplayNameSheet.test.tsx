@@ -106,12 +106,16 @@ test('clears the error on the next keystroke', async () => {
 });
 
 test.each([
-  ['Close sheet', 'May'],
-  ['Cancel', 'Maya'],
-])('after "%s" the sheet reopens with "%s"', async (buttonName, expectedText) => {
+  [
+    'a scrim tap',
+    'May',
+    () => fireEvent.press(screen.getByTestId('sheet-scrim', { includeHiddenElements: true })),
+  ],
+  ['Cancel', 'Maya', () => pressByRole('button', 'Cancel')],
+])('after %s the sheet reopens with "%s"', async (_method, expectedText, closeSheet) => {
   await renderTab('Settings');
   await typeName('May');
-  await pressByRole('button', buttonName);
+  await closeSheet();
 
   await openSheet();
 

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -19,6 +19,7 @@ interface DisplayNameSheetProps {
 /** Only Cancel discards typed text. After any other dismissal it is there on reopening. */
 export function DisplayNameSheet({ isVisible, onClose }: DisplayNameSheetProps): ReactElement {
   const feedback = useFeedback();
+  const inputRef = useRef<TextInput>(null);
   const form = useDisplayNameForm();
   const displayName = useDisplayName();
   const partnerName = usePartnerName();
@@ -38,7 +39,12 @@ export function DisplayNameSheet({ isVisible, onClose }: DisplayNameSheetProps):
   }
 
   return (
-    <Sheet isVisible={isVisible} onClose={onClose} accessibilityLabel="Display name">
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      onShow={() => inputRef.current?.focus()}
+      accessibilityLabel="Display name"
+    >
       <View className="gap-5">
         <View className="flex-row items-center gap-3">
           <Avatar name={form.text.trim() || displayName} member="me" size="extraLarge" />
@@ -49,7 +55,7 @@ export function DisplayNameSheet({ isVisible, onClose }: DisplayNameSheetProps):
             </Text>
           </View>
         </View>
-        <DisplayNameField form={form} autoFocus onSubmitEditing={submitName} />
+        <DisplayNameField ref={inputRef} form={form} onSubmitEditing={submitName} />
         <View className={`gap-2 ${isTextLarge ? 'flex-col-reverse' : 'flex-row'}`}>
           <Button label="Cancel" variant="tonal" onPress={cancelEditing} className={buttonClass} />
           <Button label="Save" onPress={submitName} className={buttonClass} />

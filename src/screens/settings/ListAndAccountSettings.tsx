@@ -8,7 +8,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { SIGN_IN_METHOD_LABELS } from '../../domain/account';
 import { useFeedback, useListState, useServices } from '../../hooks/useApp';
 import { usePartnerName } from '../../hooks/useMembers';
-import { LeaveListSheet } from './LeaveListSheet';
+import { LeaveListSheet } from '../shared/LeaveListSheet';
 import { useTaskExport } from './useTaskExport';
 
 export function ListAndAccountSettings(): ReactElement {

@@ -1,6 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, MEMBER_ID, pressByRole, renderApp } from '../../../tests/support/renderApp';
+import {
+  advanceTime,
+  MEMBER_ID,
+  pressByRole,
+  pressTab,
+  renderApp,
+} from '../../../tests/support/renderApp';
 import type { PermissionState } from '../../services/notifications';
 import { getProfile } from '../../store/session';
 import { createClient } from '../../sync/client';
@@ -25,7 +31,7 @@ async function openSettings({
       device.clockSettings.is24HourFormat = is24HourFormat;
     },
   });
-  await pressByRole('tab', 'Settings');
+  await pressTab('Settings');
   return app;
 }
 

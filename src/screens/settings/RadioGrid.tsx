@@ -22,6 +22,7 @@ export function RadioGrid({
   return (
     <View
       role="radiogroup"
+      collapsable={false}
       aria-label={accessibilityLabel}
       className="flex-row flex-wrap justify-center gap-y-1"
       style={{ marginHorizontal: GRID_INSET_PX - SPACING.card }}

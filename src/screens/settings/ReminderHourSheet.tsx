@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Sheet } from '../../components/Sheet';
+import { PickerSheet } from '../../components/PickerSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatHour } from '../../domain/reminder';
@@ -63,12 +63,18 @@ export function ReminderHourSheet({
   onClose,
 }: ReminderHourSheetProps): ReactElement {
   return (
-    <Sheet isVisible={isVisible} onClose={onClose} accessibilityLabel="Reminder time">
-      <Text variant="heading">Reminder time</Text>
-      <Text variant="secondary" color="textSecondary" className="mt-1">
-        Only on days when a recurring task in Mine or Either is due.
-      </Text>
-      <View role="radiogroup" aria-label="Hour" className="-mx-1 -mb-1 mt-3 flex-row flex-wrap">
+    <PickerSheet
+      title="Reminder time"
+      description="Only on days when a recurring task in Mine or Either is due."
+      isVisible={isVisible}
+      onClose={onClose}
+    >
+      <View
+        role="radiogroup"
+        collapsable={false}
+        aria-label="Hour"
+        className="-m-1 flex-row flex-wrap"
+      >
         {HOURS.map((hour) => (
           <HourOption
             key={hour}
@@ -78,6 +84,6 @@ export function ReminderHourSheet({
           />
         ))}
       </View>
-    </Sheet>
+    </PickerSheet>
   );
 }

@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 
 import { App, createAppDependencies } from '../../../App';
-import { advanceTime, pressByRole } from '../../../tests/support/renderApp';
+import { advanceTime, pressByRole, pressTab } from '../../../tests/support/renderApp';
 import { renderTab } from '../../../tests/support/renderTab';
 import { THEMES } from '../../theme/palettes';
 
@@ -53,7 +53,7 @@ describe('a change applies at once', () => {
   test('to another tab', async () => {
     await selectDarkOcean();
 
-    await pressByRole('tab', 'List');
+    await pressTab('List');
 
     expect(screen.getByRole('heading', { name: 'Our list' })).toHaveStyle({
       color: OCEAN.dark.textPrimary,
@@ -71,7 +71,7 @@ describe('a change applies at once', () => {
   test('to the keyboard', async () => {
     await selectDarkOcean();
 
-    await pressByRole('tab', 'List');
+    await pressTab('List');
 
     expect(screen.getByLabelText('Add a task')).toHaveProp('keyboardAppearance', 'dark');
   });
@@ -90,7 +90,7 @@ describe('the next launch', () => {
 
     await restartApp(app);
     await finishLaunch();
-    await pressByRole('tab', 'Settings');
+    await pressTab('Settings');
 
     expect(screen.getByRole('radio', { name })).toBeChecked();
   });

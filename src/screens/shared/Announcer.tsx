@@ -14,13 +14,14 @@ export function Announcer(): ReactElement | null {
   }, [announcement]);
 
   if (Platform.OS === 'ios') return null;
-  // TalkBack ignores a region without a size. The key makes it read a repeated text again.
+  // TalkBack ignores a region that is covered or has no size.
+  // The key makes it read a repeated text again.
   return (
     <View
       testID="announcer"
       aria-live="polite"
       collapsable={false}
-      className="absolute bottom-0 size-px overflow-hidden"
+      className="absolute top-1/2 size-px overflow-hidden"
     >
       {announcement && <Text key={announcement.id}>{announcement.text}</Text>}
     </View>

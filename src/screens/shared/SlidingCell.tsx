@@ -1,6 +1,6 @@
 import { createContext, use, useState, type ReactElement, type Ref } from 'react';
 import type { View, ViewProps, ViewStyle } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { DURATIONS_MS } from '../../theme/scales';
 
@@ -15,16 +15,35 @@ interface SlidingCellProps extends ViewProps {
   ref?: Ref<View>;
 }
 
-/** A FlashList cell that animates to a new `top`, unless it was recycled for another item. */
+const FADE_IN_STYLE = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: DURATIONS_MS.medium,
+};
+
+/**
+ * A FlashList cell that slides to a new `top`. It fades in instead if it has just received its item,
+ * and with Reduce Motion.
+ */
 export function SlidingCell({ index, style, ...viewProps }: SlidingCellProps): ReactElement {
   const { keys, isSliding } = use(SlidingContext);
-  const [keyAtRest, setKeyAtRest] = useState(isSliding ? undefined : keys[index]);
-  if (!isSliding && keyAtRest !== keys[index]) setKeyAtRest(keys[index]);
-  const transitionDuration = isSliding && keyAtRest === keys[index] ? DURATIONS_MS.medium : 0;
+  const isMotionReduced = useReducedMotion();
+  const position = { key: keys[index], top: style.top };
+  const [startPosition, setStartPosition] = useState(isSliding ? null : position);
+  const isSameItem = startPosition !== null && startPosition.key === position.key;
+  const hasMoved = !isSameItem || startPosition.top !== position.top;
+  if (hasMoved && !isSliding) setStartPosition(position);
+
+  const shouldSlide = isSliding && isSameItem && !isMotionReduced;
+  const shouldFade = isSliding && hasMoved && !shouldSlide;
+  const transitionDuration = shouldSlide ? DURATIONS_MS.medium : 0;
   return (
     <Animated.View
       {...viewProps}
-      style={[style, { transitionProperty: 'top', transitionDuration }]}
+      style={[
+        style,
+        { transitionProperty: 'top', transitionDuration },
+        shouldFade && FADE_IN_STYLE,
+      ]}
     />
   );
 }

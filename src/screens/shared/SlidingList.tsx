@@ -11,7 +11,7 @@ interface SlidingListProps extends Omit<FlashListProps<string>, 'data'> {
 
 /** A FlashList of item keys whose rows slide to new positions, and stay still under a finger. */
 export function SlidingList({ items, ...listProps }: SlidingListProps): ReactElement {
-  const { keys, isSliding, setIsTouching } = items;
+  const { keys, isSliding, holdRows, releaseRows } = items;
   const sliding = useMemo(() => ({ keys, isSliding }), [keys, isSliding]);
   return (
     <SlidingContext value={sliding}>
@@ -21,10 +21,10 @@ export function SlidingList({ items, ...listProps }: SlidingListProps): ReactEle
         keyExtractor={String}
         CellRendererComponent={SlidingCell}
         showsVerticalScrollIndicator={false}
-        onTouchStart={() => setIsTouching(true)}
-        onTouchEnd={() => setIsTouching(false)}
+        onTouchStart={holdRows}
+        onTouchEnd={releaseRows}
         // A scroll cancels the touch, and reports its own end.
-        onScrollEndDrag={() => setIsTouching(false)}
+        onScrollEndDrag={releaseRows}
       />
     </SlidingContext>
   );

@@ -1,6 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useState, type RefObject } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 
 import { isJustCompleted } from '../../domain/task';
 import { useClient } from '../../hooks/useApp';
@@ -9,20 +8,36 @@ import { DURATIONS_MS } from '../../theme/scales';
 
 /** How long a completed row stays, ticked and struck through, before the gap closes. */
 export const COMPLETION_HOLD_MS = 400;
-/** The longest that a finger on the list can keep rows from moving. */
-export const TOUCH_HOLD_MS = 2000;
+/** Ends a hold that nothing releases, such as that of a touch which the system cancels. */
+export const HOLD_TIMEOUT_MS = 2000;
 
 export type ListRef = RefObject<FlashListRef<string> | null>;
 
-export interface DisplayedItems {
+export interface RowHold {
+  /** Keeps the rows in their positions until `releaseRows`, or for `HOLD_TIMEOUT_MS`. */
+  holdRows: () => void;
+  releaseRows: () => void;
+}
+
+export interface DisplayedItems extends RowHold {
   keys: string[];
   /** True while the rows animate to their new positions. */
   isSliding: boolean;
-  setIsTouching: (isTouching: boolean) => void;
 }
 
-function getHoldMs(keys: string[], { tasks, today }: ListState, isTouching: boolean): number {
-  if (isTouching) return TOUCH_HOLD_MS;
+function useRowHold(): RowHold & { isHeld: boolean } {
+  const [isHeld, setIsHeld] = useState(false);
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const releaseRows = useCallback(() => setIsHeld(false), []);
+  const holdRows = useCallback(() => {
+    setIsHeld(true);
+    clearTimeout(timerRef.current);
+    timerRef.current = setTimeout(releaseRows, HOLD_TIMEOUT_MS);
+  }, [releaseRows]);
+  return { isHeld, holdRows, releaseRows };
+}
+
+function getCompletionDelayMs(keys: string[], { tasks, today }: ListState): number {
   const hasCompletedRow = keys.some((key) => {
     const task = tasks.get(key);
     return task !== undefined && isJustCompleted(task, today);
@@ -30,13 +45,12 @@ function getHoldMs(keys: string[], { tasks, today }: ListState, isTouching: bool
   return hasCompletedRow ? COMPLETION_HOLD_MS : 0;
 }
 
-/** Returns the item order to draw. It trails `currentKeys` during a touch and after a completion. */
+/** Returns the item order to draw. It trails `currentKeys` during a hold and after a completion. */
 export function useDisplayedItems(listRef: ListRef, currentKeys: string[]): DisplayedItems {
   const { listStore } = useClient();
-  const isMotionReduced = useReducedMotion();
   const [keys, setKeys] = useState(currentKeys);
   const [isSliding, setIsSliding] = useState(false);
-  const [isTouching, setIsTouching] = useState(false);
+  const { isHeld, holdRows, releaseRows } = useRowHold();
 
   useEffect(() => {
     function showCurrentKeys(): void {
@@ -44,16 +58,19 @@ export function useDisplayedItems(listRef: ListRef, currentKeys: string[]): Disp
       const hiddenKeys = keys.slice(0, Math.max(0, listRef.current?.getFirstVisibleIndex() ?? 0));
       const isChangeInView = hiddenKeys.every((key, index) => key === currentKeys[index]);
       if (isChangeInView) listRef.current?.prepareForLayoutAnimationRender();
-      setIsSliding(isChangeInView && !isMotionReduced);
+      setIsSliding(isChangeInView);
       setKeys(currentKeys);
     }
 
-    const timer =
-      keys === currentKeys
-        ? setTimeout(() => setIsSliding(false), DURATIONS_MS.medium)
-        : setTimeout(showCurrentKeys, getHoldMs(keys, listStore.getState(), isTouching));
+    if (isHeld || keys === currentKeys) return;
+    const timer = setTimeout(showCurrentKeys, getCompletionDelayMs(keys, listStore.getState()));
     return () => clearTimeout(timer);
-  }, [keys, currentKeys, isTouching, isMotionReduced, listRef, listStore]);
+  }, [keys, currentKeys, isHeld, listRef, listStore]);
 
-  return { keys, isSliding, setIsTouching };
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSliding(false), DURATIONS_MS.medium);
+    return () => clearTimeout(timer);
+  }, [keys]);
+
+  return { keys, isSliding, holdRows, releaseRows };
 }

@@ -3,12 +3,12 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
+import { PickerSheet } from '../../components/PickerSheet';
 import { formatWeekdayDate } from '../../domain/dateLabel';
 import { getPostponeOptions, type PostponeOption } from '../../domain/postponement';
 import { isReady, isRecurring, type Task } from '../../domain/task';
 import type { LocalDate } from '../../domain/time';
 import { OptionRow } from './OptionRow';
-import { PickerSheet } from './PickerSheet';
 import { useSheetVisibility } from './useSheetVisibility';
 
 /** Fits the longest label at the default text size. Larger text makes the buttons stack. */

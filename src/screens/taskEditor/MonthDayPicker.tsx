@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { PickerSheet } from '../../components/PickerSheet';
 import { Text } from '../../components/Text';
 import { formatOrdinal } from '../../domain/repeatLabel';
 import { DayButton } from './DayButton';
-import { PickerSheet } from './PickerSheet';
 import { SelectButton } from './SelectButton';
 import { useSheetVisibility } from './useSheetVisibility';
 
@@ -36,7 +36,7 @@ export function MonthDayPicker({ monthDay, onChange }: MonthDayPickerProps): Rea
       </View>
       <SelectButton label="Day of the month" value={formatOrdinal(monthDay)} onPress={openSheet} />
       <PickerSheet title="Day of the month" isVisible={isVisible} onClose={closeSheet}>
-        <View role="radiogroup" className="flex-row flex-wrap">
+        <View role="radiogroup" collapsable={false} className="flex-row flex-wrap">
           {MONTH_DAYS.map((day) => (
             <DayButton
               key={day}

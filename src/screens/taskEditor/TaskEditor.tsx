@@ -76,8 +76,10 @@ export function TaskEditor({ task, onClose }: TaskEditorProps): ReactElement {
   }
 
   function saveTask(): void {
+    // The List's filter may hide the task once it is the partner's.
+    const destination = changes.assignee === 'partner' ? ' to Theirs' : '';
     submitForm(({ title }) => {
-      if (hasUnsavedChanges) feedback.showMessage(`Saved ${quoteTitle(title)}`);
+      if (hasUnsavedChanges) feedback.showMessage(`Saved ${quoteTitle(title)}${destination}`);
     });
   }
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { IconName } from '../../components/Icon';
+import { PickerSheet } from '../../components/PickerSheet';
 import type { RepeatUnit } from '../../domain/repeatRule';
 import { OptionRow } from './OptionRow';
-import { PickerSheet } from './PickerSheet';
 import { SelectButton } from './SelectButton';
 import { useSheetVisibility } from './useSheetVisibility';
 
@@ -32,7 +32,7 @@ export function UnitPicker({ unit, isPlural, onChange }: UnitPickerProps): React
     <View>
       <SelectButton label="Unit" value={isPlural ? `${unit}s` : unit} onPress={openSheet} />
       <PickerSheet title="Count in" isVisible={isVisible} onClose={closeSheet}>
-        <View role="radiogroup" className="gap-rowGap">
+        <View role="radiogroup" collapsable={false} className="gap-rowGap">
           {UNIT_OPTIONS.map(({ value, ...option }) => (
             <OptionRow
               key={value}

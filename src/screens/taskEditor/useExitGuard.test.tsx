@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressByRole } from '../../../tests/support/renderApp';
 import { isEditorOpen, renderEditor, typeInto } from '../../../tests/support/taskEditor';
+import { TAB_ROLE } from '../../components/TabBar';
 
 async function closeWithTitle(title: string) {
   const editor = await renderEditor('Buy milk');
@@ -59,5 +60,5 @@ test('resumes a notification tap after the changes are saved', async () => {
   await act(async () => services.push.emitTap({ kind: 'reminder' }));
   await pressByRole('button', 'Save changes');
   expect(getStoredTask().title).toBe('Buy oat milk');
-  expect(screen.getByRole('tab', { name: 'List' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'List' })).toBeSelected();
 });

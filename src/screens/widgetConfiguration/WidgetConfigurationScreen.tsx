@@ -50,7 +50,7 @@ export function WidgetConfigurationScreen({
       <TopBar title="Widget" backVariant="close" onBack={onCancel} />
       <ScrollView contentContainerClassName="px-gutter pb-3">
         <SectionLabel label={GROUP_LABEL} />
-        <View role="radiogroup" aria-label={GROUP_LABEL} className="gap-3">
+        <View role="radiogroup" collapsable={false} aria-label={GROUP_LABEL} className="gap-3">
           {options.map(({ filter, label, description }) => (
             <FilterOption
               key={filter}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import {
   finishRowAnimations,
@@ -55,6 +56,15 @@ describe('one task', () => {
     await submitDraft('   ');
 
     expect(client.listStore.getState().tasks.size).toBe(0);
+  });
+
+  test('closes the keyboard when Return is pressed on an empty field', async () => {
+    await renderApp();
+    const dismissSpy = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await submitDraft();
+
+    expect(dismissSpy).toHaveBeenCalledTimes(1);
   });
 
   test('stays in the field, with the limit, when its title is too long', async () => {

@@ -1,5 +1,5 @@
-import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { View, type TextInput } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { Keyboard, Platform, View, type TextInput } from 'react-native';
 
 import { AssigneePicker } from '../../../components/AssigneePicker';
 import { IconButton } from '../../../components/IconButton';
@@ -19,12 +19,13 @@ export interface AddFieldHandle {
 }
 
 interface AddFieldProps {
+  onType: () => void;
   onAdd: (added: AddedTasks) => void;
   ref: Ref<AddFieldHandle>;
 }
 
 /** Owns the typed text, so that a keystroke renders nothing outside the field. */
-export function AddField({ onAdd, ref }: AddFieldProps): ReactElement {
+export function AddField({ onType, onAdd, ref }: AddFieldProps): ReactElement {
   const { shadows } = useTheme();
   const partnerName = usePartnerName();
   const field = useAddField(onAdd);
@@ -37,6 +38,18 @@ export function AddField({ onAdd, ref }: AddFieldProps): ReactElement {
   function focusInput(): void {
     inputRef.current?.focus();
   }
+
+  function typeText(text: string): void {
+    onType();
+    field.changeText(text);
+  }
+
+  useEffect(() => {
+    // Android's back button hides the keyboard but keeps the focus, and `focus` then does nothing.
+    if (Platform.OS !== 'android') return;
+    const subscription = Keyboard.addListener('keyboardDidHide', () => inputRef.current?.blur());
+    return () => subscription.remove();
+  }, []);
 
   useImperativeHandle(ref, () => ({
     startDraft(text) {
@@ -63,7 +76,7 @@ export function AddField({ onAdd, ref }: AddFieldProps): ReactElement {
             accessibilityLabel="Add a task"
             placeholder="Add a task"
             value={field.text}
-            onChangeText={field.changeText}
+            onChangeText={typeText}
             onSubmitEditing={field.submitDraft}
             // A single-line input would join the lines of a pasted list.
             multiline

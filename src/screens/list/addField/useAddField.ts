@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { EITHER, type AssigneeRole } from '../../../domain/assignee';
 import { parseTaskDraft, type TaskDraft } from '../../../domain/taskDraft';
@@ -54,7 +55,8 @@ export function useAddField(onAdd: (added: AddedTasks) => void): AddFieldState {
   }
 
   function submitDraft(): void {
-    if (draft.entries.length > 1) setIsConfirming(true);
+    if (text.trim() === '') Keyboard.dismiss();
+    else if (draft.entries.length > 1) setIsConfirming(true);
     else addEntries();
   }
 

@@ -1,14 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { DAY_MS } from '../../../domain/time';
-import {
-  useClient,
-  useFeedback,
-  useListState,
-  usePreferences,
-  useServices,
-} from '../../../hooks/useApp';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useClient, useListState, usePreferences, useServices } from '../../../hooks/useApp';
 import { usePartnerName } from '../../../hooks/useMembers';
 import type { Session } from '../../../store/session';
 import { updateSession } from '../../../store/sessionTransitions';
@@ -33,10 +28,9 @@ function PartnerChangeCard({
   displayName,
 }: NonNullable<Session['partnerChange']>): ReactElement {
   const { listStore } = useClient();
-  const feedback = useFeedback();
   const { icon, getTitle, message } = PARTNER_CHANGE_CONTENT[kind];
   const title = getTitle(displayName);
-  useEffect(() => feedback.announceText(title), [feedback, title]);
+  useAnnouncement(title);
   return (
     <PromptCard
       icon={icon}
@@ -48,19 +42,20 @@ function PartnerChangeCard({
   );
 }
 
-/** Returns whether the account is unsaved and the two members paired at least a day ago. */
-function isSaveSuggestionDue({ member, partner, account }: Session, nowMs: number): boolean {
-  if (member === null || partner === null || account !== null) return false;
-  return nowMs - Math.max(member.joinedAt, partner.joinedAt) >= DAY_MS;
+function useIsPairedForADay(): boolean {
+  const { clock } = useServices();
+  return useListState(({ session: { member, partner } }) => {
+    if (member === null || partner === null) return false;
+    return clock.getNowMs() - Math.max(member.joinedAt, partner.joinedAt) >= DAY_MS;
+  });
 }
 
 function SaveSuggestion(): ReactElement | null {
   const navigation = useNavigation();
-  const { clock } = useServices();
   const { preferencesStore } = useClient();
-  const isDue = useListState((state) => isSaveSuggestionDue(state.session, clock.getNowMs()));
+  const isSaved = useListState((state) => state.session.account !== null);
   const { hasDismissedSaveSuggestion } = usePreferences();
-  if (!isDue || hasDismissedSaveSuggestion) return null;
+  if (isSaved || hasDismissedSaveSuggestion) return null;
 
   function dismissSuggestion(): void {
     preferencesStore.setState({ hasDismissedSaveSuggestion: true });
@@ -83,21 +78,26 @@ function SaveSuggestion(): ReactElement | null {
   );
 }
 
-/** Shows at most one card, the most urgent first. */
+/** A change of partner, and at most one request: for notifications first, then to save. */
 export function ListPrompt(): ReactElement {
   const partnerChange = useListState((state) => state.session.partnerChange);
   const partnerName = usePartnerName();
+  const isPairedForADay = useIsPairedForADay();
   const notificationPrompt = useNotificationPrompt();
-  if (partnerChange) return <PartnerChangeCard {...partnerChange} />;
-  if (!notificationPrompt.isVisible) return <SaveSuggestion />;
   return (
-    <PromptCard
-      icon="notifications-none"
-      title="Know what’s changed"
-      message={`Get a notification when ${partnerName} adds, hands over or finishes a task.`}
-      action={{ label: 'Turn on notifications', onPress: notificationPrompt.accept }}
-      dismissLabel="Not now"
-      onDismiss={notificationPrompt.decline}
-    />
+    <>
+      {partnerChange && !isPairedForADay && <PartnerChangeCard {...partnerChange} />}
+      {notificationPrompt.isVisible && (
+        <PromptCard
+          icon="notifications-none"
+          title="Know what’s changed"
+          message={`Get a notification when ${partnerName} adds, hands over or finishes a task.`}
+          action={{ label: 'Turn on notifications', onPress: notificationPrompt.accept }}
+          dismissLabel="Not now"
+          onDismiss={notificationPrompt.decline}
+        />
+      )}
+      {isPairedForADay && !notificationPrompt.isVisible && <SaveSuggestion />}
+    </>
   );
 }

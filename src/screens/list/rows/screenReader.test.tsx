@@ -145,6 +145,38 @@ describe('Undo', () => {
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
+  test('leaves out a delete from hours before', async () => {
+    await renderList();
+    await runRowAction('Buy milk', 'Delete');
+    await advanceTime(180 * MINUTE_MS);
+
+    await runRowAction('Book the boiler', 'Delete');
+
+    expect(screen.getByText('Deleted “Book the boiler”')).toBeOnTheScreen();
+  });
+
+  test('says so when the partner has completed the next occurrence', async () => {
+    const { partnerClient, getAnnouncement } = await renderRecurringTask();
+    await runRowAction('Bins', 'Complete');
+    const { id, nextDueAt } = getTask(partnerClient, 'Bins');
+    partnerClient.commands.completeTask(id, nextDueAt);
+    await advanceTime();
+
+    await pressByRole('button', 'Undo');
+
+    expect(getAnnouncement()).toBe('That task has changed since, so it stays as it is.');
+  });
+
+  test('ends with the list that it belongs to', async () => {
+    const { server } = await renderList();
+    await runRowAction('Buy milk', 'Delete');
+
+    server.writeMember(MEMBER_ID, { listId: 'another-list' });
+    await advanceTime();
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   test('is announced when used', async () => {
     const { getAnnouncement } = await renderList();
     await runRowAction('Buy milk', 'Delete');

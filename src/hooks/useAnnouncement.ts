@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useFeedback } from '../../hooks/useApp';
+import { useFeedback } from './useApp';
 
 /** Speaks `text` through the screen reader when it appears or changes. */
 export function useAnnouncement(text: string): void {

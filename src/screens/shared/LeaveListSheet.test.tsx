@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { renderMembershipApp } from '../../../tests/support/inviteScreen';
-import { advanceTime, PARTNER_ID, pressByRole } from '../../../tests/support/renderApp';
+import { advanceTime, PARTNER_ID, pressByRole, pressTab } from '../../../tests/support/renderApp';
 
 const SHEET_HEADING = { name: 'Leave this list?' };
 
 async function renderLeaveSheet() {
   const app = await renderMembershipApp({ partnerName: 'Sam' });
-  await pressByRole('tab', 'Settings');
+  await pressTab('Settings');
   await pressByRole('button', 'Leave list');
   return app;
 }

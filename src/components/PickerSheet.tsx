@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 interface PickerSheetProps {
   title: string;
