@@ -69,12 +69,16 @@ export async function removeMemberFromList(
  * logged: the list document goes last, and its `purgeAt` makes the scheduled purge try again.
  */
 export async function deleteEmptyList(firestore: Firestore, listId: string): Promise<void> {
+  // The default writer allows 500 deletes a second, and the caller waits for all of them.
+  const writer = firestore.bulkWriter({ throttling: false });
   try {
-    await firestore.recursiveDelete(getTaskCollection(firestore, listId));
-    await firestore.recursiveDelete(getEventCollection(firestore, listId));
+    await firestore.recursiveDelete(getTaskCollection(firestore, listId), writer);
+    await firestore.recursiveDelete(getEventCollection(firestore, listId), writer);
     await getListReference(firestore, listId).delete();
   } catch (error) {
     logger.error(`Deleting list ${listId} failed`, error);
+  } finally {
+    await writer.close();
   }
 }
 
