@@ -1,3 +1,4 @@
+import { joinWithAnd } from './joinWithAnd';
 import { createUtcMoment, DAYS_PER_WEEK, getDayDifference, type LocalTime } from './localDate';
 import type { LocalDate } from './time';
 
@@ -36,11 +37,6 @@ function formatDate(date: LocalDate, pattern: string): string {
 
 function capitalizeWord(word: string): string {
   return word.charAt(0).toUpperCase() + word.slice(1);
-}
-
-/** Returns "a, b and c". Hermes has no Intl.ListFormat. */
-export function joinWithAnd(items: string[]): string {
-  return [...items.slice(0, -2), items.slice(-2).join(' and ')].join(', ');
 }
 
 /** Returns "Wednesday 13 January". */

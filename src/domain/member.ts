@@ -2,13 +2,14 @@ import { z } from 'zod';
 
 import { MAX_DISPLAY_NAME_LENGTH } from './limits';
 import { timestampSchema } from './time';
+import { collapseWhitespace } from './whitespace';
 
 /** The name of a member who has not chosen one. */
 export const DEFAULT_DISPLAY_NAME = 'Me';
 
 export const displayNameInputSchema = z
   .string()
-  .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+  .overwrite(collapseWhitespace)
   .min(1, 'Enter your name.')
   .refine(
     (name) => name.length <= MAX_DISPLAY_NAME_LENGTH,

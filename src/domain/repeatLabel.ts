@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { joinWithAnd } from './dateLabel';
+import { joinWithAnd } from './joinWithAnd';
 import { DAYS_PER_WEEK, getMondayBasedIndex, MONTHS_PER_YEAR } from './localDate';
 import type { RepeatRule } from './repeatRule';
 import { BUSINESS_WEEKDAYS, WEEKEND_WEEKDAYS } from './repeatVocabulary';

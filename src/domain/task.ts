@@ -9,11 +9,11 @@ import {
   type RepeatRule,
 } from './repeatRule';
 import { localDateSchema, timestampSchema, type LocalDate } from './time';
+import { collapseWhitespace } from './whitespace';
 
-/** Validates a typed title. Each run of whitespace becomes one space. */
 export const titleInputSchema = z
   .string()
-  .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+  .overwrite(collapseWhitespace)
   .min(1, 'Give the task a title.')
   .refine(
     (title) => title.length <= MAX_TITLE_LENGTH,

@@ -1,7 +1,7 @@
 import type { ActorRole } from './assignee';
-import { describeActor } from './attribution';
-import { joinWithAnd } from './dateLabel';
+import { joinWithAnd } from './joinWithAnd';
 import { addDays, DAYS_PER_WEEK, getDayDifference } from './localDate';
+import { describeActor } from './memberLabel';
 import { formatCount } from './pluralize';
 import type { LocalDate } from './time';
 

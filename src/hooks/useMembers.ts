@@ -1,11 +1,15 @@
-import { getProfile } from '../store/session';
+import { selectDisplayName, selectHasPartner, selectPartnerName } from '../store/sessionSelectors';
 import { useListState } from './useApp';
 
 export function useDisplayName(): string {
-  return useListState((state) => getProfile(state.session).displayName);
+  return useListState(selectDisplayName);
 }
 
 /** Returns null on a solo list. */
 export function usePartnerName(): string | null {
-  return useListState((state) => state.session.partner?.displayName ?? null);
+  return useListState(selectPartnerName);
+}
+
+export function useHasPartner(): boolean {
+  return useListState(selectHasPartner);
 }

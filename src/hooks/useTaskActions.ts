@@ -4,6 +4,7 @@ import type { AssigneeRole } from '../domain/assignee';
 import { describeAssignee } from '../domain/memberLabel';
 import type { Task } from '../domain/task';
 import { MINUTE_MS, type LocalDate } from '../domain/time';
+import { selectPartnerName } from '../store/sessionSelectors';
 import type { AppliedOperation } from '../store/taskCommands';
 import { describeDeletions, describeResult, describeUndo, quoteTitle } from './operationMessages';
 import { useClient, useFeedbackStore, useServices, type AppDependencies } from './useApp';
@@ -80,7 +81,7 @@ function createTaskActions({
     },
     assignTask(task, assignee) {
       if (commands.editTask(task.id, { assignee }) === null) return;
-      const partnerName = listStore.getState().session.partner?.displayName ?? null;
+      const partnerName = selectPartnerName(listStore.getState());
       feedback.announceText(
         `${quoteTitle(task.title)} is assigned to ${describeAssignee(assignee, partnerName)}`,
       );

@@ -1,14 +1,14 @@
-import { getActorLabel } from '../domain/actorLabel';
 import { EITHER, getAssigneeRole, type ActorRole } from '../domain/assignee';
 import { formatCsv } from '../domain/csv';
 import { formatTime } from '../domain/dateLabel';
 import { getLocalDate, getLocalTime } from '../domain/localDate';
+import { getActorLabel } from '../domain/memberLabel';
 import { describeRepeatRule } from '../domain/repeatLabel';
 import { getEffectiveDueDate, getRepeatRule, type Task } from '../domain/task';
 import type { SharedFile } from '../services/platform';
 import { selectDoneEntries, type DoneEntry } from './doneSelectors';
 import type { ListState } from './listState';
-import { getProfile } from './session';
+import { selectDisplayName, selectPartnerName } from './sessionSelectors';
 import { selectMemberIds, selectOpenTasks } from './taskSelectors';
 
 const COLUMNS = [
@@ -27,9 +27,9 @@ const COLUMNS = [
 type ExportRow = Partial<Record<(typeof COLUMNS)[number], string | null>>;
 
 /** The file can be passed on, so it names the member instead of saying "You". */
-function getActorName(actor: ActorRole, { session }: ListState): string {
-  if (actor === 'me') return getProfile(session).displayName;
-  return getActorLabel(actor, session.partner?.displayName ?? null);
+function getActorName(actor: ActorRole, state: ListState): string {
+  if (actor === 'me') return selectDisplayName(state);
+  return getActorLabel(actor, selectPartnerName(state));
 }
 
 function createTaskCells(task: Task, { timeZone }: ListState): ExportRow {

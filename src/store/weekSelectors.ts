@@ -3,12 +3,9 @@ import { createSelector } from 'reselect';
 import { summarizeWeek } from '../domain/weekSummary';
 import { selectDoneEntries } from './doneSelectors';
 import type { ListState } from './listState';
+import { selectHasPartner } from './sessionSelectors';
 
 export const selectWeekSummary = createSelector(
-  [
-    selectDoneEntries,
-    (state: ListState) => state.today,
-    (state: ListState) => state.session.partner !== null,
-  ],
+  [selectDoneEntries, (state: ListState) => state.today, selectHasPartner],
   summarizeWeek,
 );

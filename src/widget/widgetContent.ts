@@ -2,7 +2,7 @@ import { EITHER, type AssigneeRole } from '../domain/assignee';
 import type { Preferences, WidgetFilter } from '../domain/preferences';
 import type { LocalDate } from '../domain/time';
 import type { ListState } from '../store/listState';
-import { getProfile } from '../store/session';
+import { selectDisplayName, selectPartnerName } from '../store/sessionSelectors';
 import { selectTaskSections } from '../store/taskSelectors';
 
 /** The List's sections that each filter includes, in the List's order. */
@@ -66,7 +66,7 @@ function getEmptyReason(state: ListState, filter: WidgetFilter): EmptyReason {
 /** Returns every task of the List that passes `filter`, whatever the widget's size. */
 export function getWidgetContent(state: ListState, filter: WidgetFilter): WidgetContent {
   const sections = selectTaskSections(state);
-  const partnerName = state.session.partner?.displayName ?? null;
+  const partnerName = selectPartnerName(state);
   const rows = FILTER_ASSIGNEES[filter].flatMap((assignee) =>
     sections[assignee].map((task) => ({
       taskId: task.id,
@@ -79,6 +79,6 @@ export function getWidgetContent(state: ListState, filter: WidgetFilter): Widget
     heading: getHeading(filter, partnerName),
     rows,
     emptyReason: rows.length === 0 ? getEmptyReason(state, filter) : null,
-    names: { me: getProfile(state.session).displayName, partner: partnerName },
+    names: { me: selectDisplayName(state), partner: partnerName },
   };
 }

@@ -6,7 +6,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { formatDayHeading } from '../../domain/dateLabel';
 import { HISTORY_DAY_COUNT } from '../../domain/limits';
 import type { LocalDate } from '../../domain/time';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/useCalendar';
 import { WeekCard } from './WeekCard';
 
 export function DoneHeader({ hasEntries }: { hasEntries: boolean }): ReactElement {

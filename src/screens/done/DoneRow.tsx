@@ -5,15 +5,13 @@ import { Avatar } from '../../components/Avatar';
 import { RowHighlight } from '../../components/RowHighlight';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
-import { getActorLabel } from '../../domain/actorLabel';
-import { describeActor } from '../../domain/attribution';
 import { formatRelativeDatePhrase, formatTime } from '../../domain/dateLabel';
 import { getLocalTime } from '../../domain/localDate';
+import { describeActor, getActorLabel } from '../../domain/memberLabel';
 import { getEffectiveDueDate } from '../../domain/task';
 import type { LocalDate } from '../../domain/time';
-import { useListState } from '../../hooks/useApp';
+import { useTimeZone, useToday } from '../../hooks/useCalendar';
 import { useDisplayName, usePartnerName } from '../../hooks/useMembers';
-import { useToday } from '../../hooks/useToday';
 import type { DoneEntry } from '../../store/doneSelectors';
 import { useTheme } from '../../theme/useTheme';
 
@@ -46,7 +44,7 @@ export function DoneRow(props: DoneRowProps): ReactElement {
   const displayName = useDisplayName();
   const partnerName = usePartnerName();
   const today = useToday();
-  const timeZone = useListState((state) => state.timeZone);
+  const timeZone = useTimeZone();
 
   const actorLabel = getActorLabel(completedBy, partnerName);
   const timeLabel = formatTime(getLocalTime(completedAt, timeZone), is24HourFormat);

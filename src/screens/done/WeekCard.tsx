@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { getActorLabel } from '../../domain/actorLabel';
+import { getActorLabel } from '../../domain/memberLabel';
 import { describeWeek, formatWeekTotal, type WeekSummary } from '../../domain/weekSummary';
 import { useListState } from '../../hooks/useApp';
 import { usePartnerName } from '../../hooks/useMembers';

@@ -1,5 +1,5 @@
 import { useClient, useListState, useNotifications, usePreferences } from '../../hooks/useApp';
-import { usePartnerName } from '../../hooks/useMembers';
+import { useHasPartner } from '../../hooks/useMembers';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { getProfile } from '../../store/session';
 
@@ -15,7 +15,7 @@ export interface NotificationPrompt {
 export function useNotificationPrompt(): NotificationPrompt {
   const { preferencesStore } = useClient();
   const notifications = useNotifications();
-  const hasPartner = usePartnerName() !== null;
+  const hasPartner = useHasPartner();
   const isEnabled = useListState((state) => getProfile(state.session).notify.isEnabled);
   const isUndetermined = useNotificationPermission() === 'undetermined';
   const { hasAnsweredNotificationPrompt } = usePreferences();

@@ -7,13 +7,14 @@ import { CheckCircle } from '../../components/CheckCircle';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { assigneeRoleSchema, getAssigneeRole } from '../../domain/assignee';
-import { describeActor, getLastCompletion } from '../../domain/attribution';
 import { formatRelativeDate, formatRelativeDatePhrase } from '../../domain/dateLabel';
+import { getLastCompletion } from '../../domain/lastCompletion';
+import { describeActor } from '../../domain/memberLabel';
 import { getEffectiveDueDate, isReady, isJustCompleted } from '../../domain/task';
 import { useListState } from '../../hooks/useApp';
+import { useTimeZone, useToday } from '../../hooks/useCalendar';
 import { useDisplayName, usePartnerName } from '../../hooks/useMembers';
 import { useTaskActions } from '../../hooks/useTaskActions';
-import { useToday } from '../../hooks/useToday';
 import type { RecurringSection } from '../../store/recurringSelectors';
 import { selectMemberIds } from '../../store/taskSelectors';
 import { useTheme } from '../../theme/useTheme';
@@ -41,7 +42,7 @@ export const RecurringRow = memo(function RecurringRow({
   registerView,
 }: RecurringRowProps): ReactElement | null {
   const task = useListState((state) => state.tasks.get(taskId));
-  const timeZone = useListState((state) => state.timeZone);
+  const timeZone = useTimeZone();
   const memberIds = useListState(selectMemberIds);
   const displayName = useDisplayName();
   const partnerName = usePartnerName();

@@ -7,7 +7,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SIGN_IN_METHOD_LABELS } from '../../domain/account';
 import { useFeedback, useListState, useServices } from '../../hooks/useApp';
-import { usePartnerName } from '../../hooks/useMembers';
+import { useHasPartner } from '../../hooks/useMembers';
 import { LeaveListSheet } from '../shared/LeaveListSheet';
 import { useTaskExport } from './useTaskExport';
 
@@ -15,7 +15,7 @@ export function ListAndAccountSettings(): ReactElement {
   const navigation = useNavigation();
   const { config, sharing } = useServices();
   const feedback = useFeedback();
-  const hasPartner = usePartnerName() !== null;
+  const hasPartner = useHasPartner();
   const signInMethod = useListState((state) => state.session.account?.method);
   const { isExporting, exportTasks } = useTaskExport();
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);

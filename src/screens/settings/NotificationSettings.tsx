@@ -20,7 +20,7 @@ import {
   usePreferences,
   useServices,
 } from '../../hooks/useApp';
-import { usePartnerName } from '../../hooks/useMembers';
+import { useHasPartner } from '../../hooks/useMembers';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { getProfile } from '../../store/session';
 import { PermissionNotice } from './PermissionNotice';
@@ -38,7 +38,7 @@ export function NotificationSettings(): ReactElement {
   const is24HourFormat = useServices().clock.is24HourFormat();
   const notify = useListState((state) => getProfile(state.session).notify);
   const { isReminderEnabled, reminderHour } = usePreferences();
-  const hasPartner = usePartnerName() !== null;
+  const hasPartner = useHasPartner();
   const permission = useNotificationPermission();
   const [isHourSheetVisible, setIsHourSheetVisible] = useState(false);
 

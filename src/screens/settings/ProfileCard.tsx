@@ -11,12 +11,13 @@ import { Touchable } from '../../components/Touchable';
 import { DEFAULT_DISPLAY_NAME } from '../../domain/member';
 import { useListState } from '../../hooks/useApp';
 import { useDisplayName } from '../../hooks/useMembers';
+import { selectIsAccountSaved } from '../../store/sessionSelectors';
 import { DisplayNameSheet } from './DisplayNameSheet';
 
 export function ProfileCard(): ReactElement {
   const navigation = useNavigation();
   const displayName = useDisplayName();
-  const isAccountSaved = useListState((state) => state.session.account !== null);
+  const isAccountSaved = useListState(selectIsAccountSaved);
   const [isEditingName, setIsEditingName] = useState(false);
   return (
     <Card hasPadding={false}>

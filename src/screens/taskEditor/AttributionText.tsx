@@ -2,18 +2,19 @@ import type { ReactElement } from 'react';
 
 import { Text } from '../../components/Text';
 import { getActorRole } from '../../domain/assignee';
-import { describeActor, getLastCompletion } from '../../domain/attribution';
 import { formatWeekdayDate } from '../../domain/dateLabel';
+import { getLastCompletion } from '../../domain/lastCompletion';
+import { describeActor } from '../../domain/memberLabel';
 import { isRecurring, type Task } from '../../domain/task';
 import { useListState } from '../../hooks/useApp';
+import { useTimeZone, useToday } from '../../hooks/useCalendar';
 import { usePartnerName } from '../../hooks/useMembers';
-import { useToday } from '../../hooks/useToday';
 import { selectMemberIds } from '../../store/taskSelectors';
 
 /** "Added by Sam · Last done by you, Sun 10 Jan" */
 export function AttributionText({ task }: { task: Task }): ReactElement {
   const memberIds = useListState(selectMemberIds);
-  const timeZone = useListState((state) => state.timeZone);
+  const timeZone = useTimeZone();
   const partnerName = usePartnerName();
   const today = useToday();
 

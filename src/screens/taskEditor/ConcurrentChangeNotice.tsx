@@ -2,14 +2,15 @@ import { useEffect, type ReactElement } from 'react';
 
 import type { IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
-import { describeActor, getLastCompletion } from '../../domain/attribution';
 import type { ConcurrentChange } from '../../domain/concurrentChange';
 import { formatRelativeDatePhrase } from '../../domain/dateLabel';
+import { getLastCompletion } from '../../domain/lastCompletion';
 import { getLaterDate } from '../../domain/localDate';
+import { describeActor } from '../../domain/memberLabel';
 import { getEffectiveDueDate, type Task } from '../../domain/task';
 import { useClient, useFeedback, useListState } from '../../hooks/useApp';
+import { useTimeZone, useToday } from '../../hooks/useCalendar';
 import { usePartnerName } from '../../hooks/useMembers';
-import { useToday } from '../../hooks/useToday';
 import { selectMemberIds } from '../../store/taskSelectors';
 
 interface ConcurrentChangeNoticeProps {
@@ -36,7 +37,7 @@ export function ConcurrentChangeNotice({
   const { commands } = useClient();
   const feedback = useFeedback();
   const today = useToday();
-  const timeZone = useListState((state) => state.timeZone);
+  const timeZone = useTimeZone();
   const completion = getLastCompletion(task, useListState(selectMemberIds), timeZone);
   const completerName = describeActor(completion?.actor ?? 'partner', usePartnerName());
   const dueDate = getLaterDate(getEffectiveDueDate(task) ?? today, today);

@@ -11,7 +11,7 @@ import {
   type TaskFormValidation,
 } from '../../domain/taskForm';
 import { useListState } from '../../hooks/useApp';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/useCalendar';
 import { selectMemberIds } from '../../store/taskSelectors';
 
 interface TaskFormState extends TaskFormValidation {

@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatLongDate } from '../../../domain/dateLabel';
 import { useListState } from '../../../hooks/useApp';
-import { useToday } from '../../../hooks/useToday';
+import { useToday } from '../../../hooks/useCalendar';
 import { selectHasLostCredentials } from '../../../store/syncSelectors';
 import { ListPrompt } from './ListPrompt';
 import { MemberChips } from './MemberChips';

@@ -6,6 +6,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useClient, useListState, usePreferences, useServices } from '../../../hooks/useApp';
 import { usePartnerName } from '../../../hooks/useMembers';
 import type { Session } from '../../../store/session';
+import { selectIsAccountSaved } from '../../../store/sessionSelectors';
 import { updateSession } from '../../../store/sessionTransitions';
 import { useNotificationPrompt } from '../useNotificationPrompt';
 import { PromptCard } from './PromptCard';
@@ -53,7 +54,7 @@ function useIsPairedForADay(): boolean {
 function SaveSuggestion(): ReactElement | null {
   const navigation = useNavigation();
   const { preferencesStore } = useClient();
-  const isSaved = useListState((state) => state.session.account !== null);
+  const isSaved = useListState(selectIsAccountSaved);
   const { hasDismissedSaveSuggestion } = usePreferences();
   if (isSaved || hasDismissedSaveSuggestion) return null;
 

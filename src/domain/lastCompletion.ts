@@ -8,12 +8,6 @@ export interface LastCompletion {
   date: LocalDate;
 }
 
-/** Returns the object of "done by": "you", the partner's name or "a former member". */
-export function describeActor(actor: ActorRole, partnerName: string | null): string {
-  if (actor === 'me') return 'you';
-  return actor === 'partner' && partnerName !== null ? partnerName : 'a former member';
-}
-
 /** Returns who last completed `task` and on which date in `timeZone`, or null if nobody has. */
 export function getLastCompletion(
   { lastDoneBy, lastDoneAt }: Task,

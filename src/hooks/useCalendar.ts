@@ -4,3 +4,7 @@ import { useListState } from './useApp';
 export function useToday(): LocalDate {
   return useListState((state) => state.today);
 }
+
+export function useTimeZone(): string {
+  return useListState((state) => state.timeZone);
+}

@@ -1,0 +1,4 @@
+/** Returns "a, b and c". Hermes has no Intl.ListFormat. */
+export function joinWithAnd(items: string[]): string {
+  return [...items.slice(0, -2), items.slice(-2).join(' and ')].join(', ');
+}
