@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 
+import { BRAND_MARK_PATHS } from '../theme/brandMark';
 import { useTheme } from '../theme/useTheme';
 
 const ASPECT_RATIO = 120 / 80;
@@ -18,9 +19,9 @@ export function BrandMark({ width = 132 }: BrandMarkProps): ReactElement {
       <Svg width={width} height={width / ASPECT_RATIO} viewBox="0 0 120 80">
         <Circle cx={42} cy={40} r={38} fill={colors.me} />
         <Circle cx={78} cy={40} r={38} fill={colors.partner} />
-        <Path d="M60 6.53a38 38 0 0 1 0 66.94a38 38 0 0 1 0-66.94z" fill={colors.surface} />
+        <Path d={BRAND_MARK_PATHS.overlap} fill={colors.surface} />
         <Path
-          d="M50 41l7.5 7.5L70.5 32"
+          d={BRAND_MARK_PATHS.check}
           fill="none"
           stroke={colors.textPrimary}
           strokeWidth={5.5}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from './Text';
 
-interface SectionLabelProps {
+export interface SectionLabelProps {
   label: string;
   count?: number;
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { FIXED_LAYOUT_FONT_SCALE } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Toggle } from './Toggle';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface ToggleRowProps {
   label: string;
@@ -25,7 +25,7 @@ export function ToggleRow({
   isDisabled,
 }: ToggleRowProps): ReactElement {
   // With large text, the label needs the icon's width to keep its words whole.
-  const hasRoomForIcon = useWindowDimensions().fontScale <= FIXED_LAYOUT_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       role="switch"
@@ -36,7 +36,7 @@ export function ToggleRow({
       onPress={() => onChange(!isOn)}
       className="min-h-button flex-row items-center gap-3 py-2"
     >
-      {icon && hasRoomForIcon && <Icon name={icon} />}
+      {icon && !isTextLarge && <Icon name={icon} />}
       <View className="flex-1">
         <Text>{label}</Text>
         {description ? (

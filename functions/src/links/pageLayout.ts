@@ -1,4 +1,5 @@
 import { DEFAULT_PREFERENCES } from '../../../src/domain/preferences';
+import { BRAND_MARK_PATHS } from '../../../src/theme/brandMark';
 import { createTheme, type ColorScheme } from '../../../src/theme/createTheme';
 
 export interface Page {
@@ -49,8 +50,8 @@ footer a { padding: 12px; font-size: 15px; }
 
 const BRAND_MARK = `<svg width="108" height="72" viewBox="0 0 120 80" role="img" aria-label="Eitherway">
 <circle cx="42" cy="40" r="38" fill="var(--me)"/><circle cx="78" cy="40" r="38" fill="var(--partner)"/>
-<path d="M60 6.53a38 38 0 0 1 0 66.94a38 38 0 0 1 0-66.94z" fill="var(--surface)"/>
-<path d="M50 41l7.5 7.5L70.5 32" fill="none" stroke="var(--textPrimary)" stroke-width="5.5"
+<path d="${BRAND_MARK_PATHS.overlap}" fill="var(--surface)"/>
+<path d="${BRAND_MARK_PATHS.check}" fill="none" stroke="var(--textPrimary)" stroke-width="5.5"
   stroke-linecap="round" stroke-linejoin="round"/></svg>`;
 
 export function renderPageHeader(heading: string, message: string): string {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SectionLabel } from '../../components/SectionLabel';
 import { TabHeader } from '../../components/TabHeader';
 import { formatDayHeading } from '../../domain/dateLabel';
 import { HISTORY_DAY_COUNT } from '../../domain/limits';
 import type { LocalDate } from '../../domain/time';
 import { useToday } from '../../hooks/useCalendar';
+import { ListSectionLabel } from '../shared/ListSectionLabel';
 import { WeekCard } from './WeekCard';
 
 export function DoneHeader({ hasEntries }: { hasEntries: boolean }): ReactElement {
@@ -18,12 +18,7 @@ export function DoneHeader({ hasEntries }: { hasEntries: boolean }): ReactElemen
   );
 }
 
-/** The negative margin cancels the gap below the preceding row. */
 export function DayHeading({ date }: { date: LocalDate }): ReactElement {
   const today = useToday();
-  return (
-    <View className="-mt-rowGap">
-      <SectionLabel label={formatDayHeading(date, today)} />
-    </View>
-  );
+  return <ListSectionLabel label={formatDayHeading(date, today)} />;
 }

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { SectionLabel } from '../../components/SectionLabel';
 import { TabHeader } from '../../components/TabHeader';
 import { useListState } from '../../hooks/useApp';
 import {
@@ -9,6 +7,7 @@ import {
   type RecurringSection,
   type RecurringSections,
 } from '../../store/recurringSelectors';
+import { ListSectionLabel } from '../shared/ListSectionLabel';
 
 const SECTION_LABELS: Record<RecurringSection, string> = { ready: 'Ready', comingUp: 'Coming up' };
 
@@ -27,9 +26,5 @@ export function RecurringHeader(): ReactElement {
 
 export function RecurringSectionHeading({ section }: { section: RecurringSection }): ReactElement {
   const taskCount = useListState((state) => selectRecurringSections(state)[section].length);
-  return (
-    <View className="-mt-rowGap">
-      <SectionLabel label={SECTION_LABELS[section]} count={taskCount} />
-    </View>
-  );
+  return <ListSectionLabel label={SECTION_LABELS[section]} count={taskCount} />;
 }

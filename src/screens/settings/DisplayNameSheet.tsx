@@ -1,13 +1,13 @@
 import { useRef, type ReactElement } from 'react';
-import { useWindowDimensions, View, type TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { useFeedback } from '../../hooks/useApp';
 import { useDisplayName, usePartnerName } from '../../hooks/useMembers';
-import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/typography';
 import { DisplayNameField } from '../shared/DisplayNameField';
 import { useDisplayNameForm } from '../shared/useDisplayNameForm';
 
@@ -23,7 +23,7 @@ export function DisplayNameSheet({ isVisible, onClose }: DisplayNameSheetProps):
   const form = useDisplayNameForm();
   const displayName = useDisplayName();
   const partnerName = usePartnerName();
-  const isTextLarge = useWindowDimensions().fontScale > FIXED_LAYOUT_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const buttonClass = isTextLarge ? '' : 'flex-1';
 
   function submitName(): void {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PickerSheet } from '../../components/PickerSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsTextLarge } from '../../components/useIsTextLarge';
 import { formatHour } from '../../domain/reminder';
-import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/typography';
 
 const HOURS_PER_DAY = 24;
 const FIRST_HOUR = 6;
@@ -31,7 +31,7 @@ interface HourOptionProps {
 }
 
 function HourOption({ label, isSelected, onPress }: HourOptionProps): ReactElement {
-  const isTextLarge = useWindowDimensions().fontScale >= FIXED_LAYOUT_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       role="radio"

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
@@ -8,6 +8,7 @@ import { getLastCompletion } from '../../domain/lastCompletion';
 import { getLaterDate } from '../../domain/localDate';
 import { describeActor } from '../../domain/memberLabel';
 import { getEffectiveDueDate, type Task } from '../../domain/task';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClient, useFeedback, useListState } from '../../hooks/useApp';
 import { useTimeZone, useToday } from '../../hooks/useCalendar';
 import { usePartnerName } from '../../hooks/useMembers';
@@ -75,7 +76,7 @@ export function ConcurrentChangeNotice({
   };
   const content = contentByChange[change];
   const announcement = `${content.title}. ${content.message}`;
-  useEffect(() => feedback.announceText(announcement), [feedback, announcement]);
+  useAnnouncement(announcement);
 
   return (
     <Notice

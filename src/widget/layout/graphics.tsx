@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { SvgWidget } from 'react-native-android-widget';
 
+import { BRAND_MARK_PATHS } from '../../theme/brandMark';
 import type { LayoutProps } from './layoutProps';
 
 type GraphicProps = Pick<LayoutProps, 'colors'>;
@@ -31,8 +32,8 @@ export function BrandGraphic({ colors, width }: GraphicProps & { width: number }
   const shapes = `
     <circle cx="42" cy="40" r="38" fill="${colors.me}"/>
     <circle cx="78" cy="40" r="38" fill="${colors.partner}"/>
-    <path d="M60 6.53a38 38 0 0 1 0 66.94a38 38 0 0 1 0-66.94z" fill="${colors.surface}"/>
-    ${createStroke('M50 41l7.5 7.5L70.5 32', colors.textPrimary, 5.5)}`;
+    <path d="${BRAND_MARK_PATHS.overlap}" fill="${colors.surface}"/>
+    ${createStroke(BRAND_MARK_PATHS.check, colors.textPrimary, 5.5)}`;
   return (
     <VectorImage width={width} height={(width * 80) / 120} viewBox="0 0 120 80" shapes={shapes} />
   );

@@ -1,11 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Badge } from '../../../components/Badge';
 import { Text } from '../../../components/Text';
 import { getHitSlop, Touchable } from '../../../components/Touchable';
 import { describeRepeatRule, formatRepeatRule } from '../../../domain/repeatLabel';
 import type { RepeatRule } from '../../../domain/repeatRule';
-import { useFeedback } from '../../../hooks/useApp';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 const BADGE_HEIGHT_PX = 22;
 
@@ -17,9 +17,8 @@ interface RepeatPreviewProps {
 
 /** The badge that a typed repeat phrase will become. Tapping it keeps the words as text. */
 export function RepeatPreview({ repeat, isPlainText, onToggle }: RepeatPreviewProps): ReactElement {
-  const feedback = useFeedback();
   const description = `Repeat: ${describeRepeatRule(repeat)}`;
-  useEffect(() => feedback.announceText(description), [feedback, description]);
+  useAnnouncement(description);
   return (
     <Touchable
       role="switch"
