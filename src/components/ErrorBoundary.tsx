@@ -4,8 +4,6 @@ import { CrashScreen } from './CrashScreen';
 
 interface ErrorBoundaryProps {
   onError: (error: Error) => void;
-  /** Called on Restart, before the children mount again. */
-  onRestart?: () => void;
   children: ReactNode;
 }
 
@@ -25,7 +23,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   }
 
   private readonly remountChildren = (): void => {
-    this.props.onRestart?.();
     this.setState({ hasError: false });
   };
 

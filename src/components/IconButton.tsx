@@ -8,8 +8,6 @@ import { getHitSlop, Touchable } from './Touchable';
 const VARIANTS = {
   surface: { shapeClass: 'rounded-iconButton bg-surface', iconColor: 'textPrimary' },
   primary: { shapeClass: 'rounded-iconButton bg-accent', iconColor: 'onAccent' },
-  tonal: { shapeClass: 'rounded-iconButton bg-accentContainer', iconColor: 'accent' },
-  round: { shapeClass: 'rounded-full bg-surfaceVariant', iconColor: 'textSecondary' },
   plain: { shapeClass: '', iconColor: 'textSecondary' },
 } satisfies Record<string, { shapeClass: string; iconColor: ColorName }>;
 

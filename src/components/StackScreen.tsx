@@ -14,8 +14,6 @@ const KEYBOARD_OFFSET_PX = 140;
 
 interface StackScreenProps extends TopBarProps {
   children: ReactNode;
-  /** Sits at the bottom of the screen, and scrolls with content that is taller than the screen. */
-  footer?: ReactNode;
   /** Stays below the top bar while the content scrolls. */
   banner?: ReactNode;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
@@ -23,7 +21,6 @@ interface StackScreenProps extends TopBarProps {
 
 export function StackScreen({
   children,
-  footer,
   banner,
   scrollRef,
   ...topBarProps
@@ -41,8 +38,7 @@ export function StackScreen({
         contentContainerStyle={styles.content}
       >
         <View className="grow px-gutter pt-1.5" style={{ paddingBottom }}>
-          <View className="grow">{children}</View>
-          {footer ? <View className="pt-section">{footer}</View> : null}
+          {children}
         </View>
       </KeyboardAwareScrollView>
     </View>

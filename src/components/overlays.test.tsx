@@ -115,21 +115,21 @@ describe('Snackbar', () => {
 describe('ErrorBoundary', () => {
   const renderError = new Error('Render failed');
 
-  /** Renders a child that throws until `onRestart` is called. */
+  /** Renders a child that throws while `child.shouldThrow` is true. */
   function renderFailingChild() {
     jest.spyOn(console, 'error').mockImplementation();
     const onError = jest.fn();
-    const onRestart = jest.fn();
+    const child = { shouldThrow: true };
     function FailingChild() {
-      if (onRestart.mock.calls.length === 0) throw renderError;
+      if (child.shouldThrow) throw renderError;
       return <Text variant="title">Our list</Text>;
     }
     render(
-      <ErrorBoundary onError={onError} onRestart={onRestart}>
+      <ErrorBoundary onError={onError}>
         <FailingChild />
       </ErrorBoundary>,
     );
-    return { onError };
+    return { onError, child };
   }
 
   test('shows the crash screen when a child throws', () => {
@@ -143,7 +143,8 @@ describe('ErrorBoundary', () => {
   });
 
   test('mounts the children again on Restart', () => {
-    renderFailingChild();
+    const { child } = renderFailingChild();
+    child.shouldThrow = false;
     pressButton('Restart');
     expect(screen.getByRole('heading')).toHaveTextContent('Our list');
   });

@@ -18,7 +18,7 @@ const CODE_IN_SENTENCE = /\bCODE(?:\s+IS)?[\s\p{P}]+([A-Z0-9]{3}[\s\p{Pd}]?[A-Z0
  * Returns the code in `text`, in upper case and without separators. `text` is a code as typed, or
  * a pasted link or message. The result is not validated.
  */
-export function extractInviteCode(text: string): string {
+function extractInviteCode(text: string): string {
   const normalizedText = text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').toUpperCase();
   const match = CODE_IN_LINK.exec(normalizedText) ?? CODE_IN_SENTENCE.exec(normalizedText);
   return (match?.[1] ?? normalizedText).replace(SEPARATORS, '');

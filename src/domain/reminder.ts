@@ -8,7 +8,7 @@ import { HOUR_MS, MINUTE_MS, type LocalDate } from './time';
 export const REMINDER_TEXT = 'Have a look at what’s due today';
 
 /** The number of days that are scheduled in advance. iOS keeps at most 64 pending notifications. */
-export const REMINDER_DAY_COUNT = 30;
+const REMINDER_DAY_COUNT = 30;
 
 export interface ReminderSchedule {
   firstDate: LocalDate;

@@ -8,7 +8,7 @@ import type { LocalDate } from './time';
 /** The order is fixed, whatever the counts, so that the summary ranks nobody. */
 const ACTOR_ORDER: readonly ActorRole[] = ['me', 'partner', 'formerMember'];
 
-export interface CompletionCounts {
+interface CompletionCounts {
   totalCount: number;
   countByActor: Record<ActorRole, number>;
 }

@@ -5,7 +5,7 @@ import type { AppliedOperation } from './taskCommands';
 
 export const DEFAULT_SNACKBAR_DURATION_MS = 5 * SECOND_MS;
 
-export interface SnackbarAction {
+interface SnackbarAction {
   label: string;
   onPress: () => void;
 }

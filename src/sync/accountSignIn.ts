@@ -17,7 +17,7 @@ import { waitForState } from './timeout';
 
 // The flows that save an account or sign in to one.
 
-export const MEMBER_TIMEOUT_MS = 15 * SECOND_MS;
+const MEMBER_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** The identity of a save has another account, or that of a sign-in has none. */
 export interface IdentityPrompt {

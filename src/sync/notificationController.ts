@@ -6,7 +6,7 @@ import type { Client } from './client';
 import { startReminderWorker, type ReminderWorker } from './reminderWorker';
 
 /** Holds null until the system has answered. */
-export type PermissionStore = StoreApi<PermissionState | null>;
+type PermissionStore = StoreApi<PermissionState | null>;
 
 export interface NotificationContext {
   client: Client;

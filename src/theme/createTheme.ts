@@ -10,7 +10,7 @@ export type ColorPreferences = Pick<
 >;
 
 /** Values for the `style` prop: toggling a `shadow-*` class can crash NativeWind 4 on phones. */
-export interface Shadows {
+interface Shadows {
   row: { boxShadow?: string };
   /** The selected segment of a segmented control. */
   control: { boxShadow: string };

@@ -7,7 +7,7 @@ import { selectHasList } from './widgetContent';
 import type { WidgetContext } from './widgetContext';
 
 /** Below the 15 s that expo-task-manager gives the task of a data-only push. */
-export const PULL_TIMEOUT_MS = 10 * SECOND_MS;
+const PULL_TIMEOUT_MS = 10 * SECOND_MS;
 /** Together with `PULL_TIMEOUT_MS`, below the 30 s of the widget's headless task. */
 export const PUSH_TIMEOUT_MS = 15 * SECOND_MS;
 /** After a tick the next task moves up under the finger, so that position ignores taps briefly. */

@@ -5,7 +5,7 @@ import type { FakeDevice } from './fakeDevice';
 import type { FakeServer } from './fakeServer';
 
 export const OWN_CODE = 'K7MQ4X';
-export const REGENERATED_CODE = 'B3TN8E';
+const REGENERATED_CODE = 'B3TN8E';
 export const INVITER_CODE = 'R2WD9H';
 export const INVITER_LIST_ID = 'list-of-alex';
 export const NEW_SOLO_LIST_ID = 'new-solo-list';

@@ -5,7 +5,7 @@ import type {
   ReceivedNotification,
 } from '../../src/services/notifications';
 
-export const FAKE_SUBSCRIPTION: PushSubscription = { id: 'token-1', platform: 'android' };
+const FAKE_SUBSCRIPTION: PushSubscription = { id: 'token-1', platform: 'android' };
 
 function createEmitter<Value>() {
   const handlers = new Set<(value: Value) => void>();

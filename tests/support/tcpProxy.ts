@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { LOOPBACK_HOST } from '../../dev/endpoints';
 
 /** `refusing` closes every connection. `silent` keeps them open and drops their data. */
-export type ProxyMode = 'forwarding' | 'refusing' | 'silent';
+type ProxyMode = 'forwarding' | 'refusing' | 'silent';
 
 export interface TcpProxy {
   port: number;

@@ -8,7 +8,7 @@ import { getMemberReference } from '../references';
 /** How long FCM and APNs hold a push for a phone that is offline. */
 export const PUSH_TTL_MS = DAY_MS;
 
-export interface NotificationMessage {
+interface NotificationMessage {
   text: string;
   /** True for a notification without sound or vibration. */
   isSilent: boolean;

@@ -22,7 +22,7 @@ export interface PurgeDependencies {
 }
 
 /** Bounds the work on one query in one run. The next run continues with what is left. */
-export interface PageLimits {
+interface PageLimits {
   pageSize: number;
   maxPageCount: number;
 }
