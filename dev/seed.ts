@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { deleteApp } from 'firebase-admin/app';
 
-import { findUser } from '../functions/src/account/accountAddresses';
+import { findAuthUser } from '../functions/src/authUsers';
 import type { ListDocument } from '../src/domain/documents';
 import { HISTORY_DAY_COUNT } from '../src/domain/limits';
 import { DAY_MS } from '../src/domain/time';
@@ -44,7 +44,9 @@ async function createSampleList({ auth, firestore }: AdminConnection): Promise<v
 
 async function seedEmulators(): Promise<void> {
   const admin = connectAdmin();
-  const users = await Promise.all(TEST_LOGINS.map(({ email }) => findUser(admin.auth, { email })));
+  const users = await Promise.all(
+    TEST_LOGINS.map(({ email }) => findAuthUser(admin.auth, { email })),
+  );
   if (users.some((user) => user !== null)) {
     console.log('A test account already exists, so nothing was changed.');
     console.log('To start over, stop `npm run dev` and delete .emulator-data.');

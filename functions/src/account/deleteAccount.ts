@@ -1,8 +1,7 @@
 import type { DeleteAccountRequest } from '../../../src/domain/accountRequests';
+import { findAuthUser, isSavedAccount } from '../authUsers';
 import type { CallableDependencies } from '../callable';
-import { isSavedAccount } from '../membership/ensureMembership';
 import { deleteMember } from '../membership/memberRemoval';
-import { findUser } from './accountAddresses';
 import { getEmailCodeReference } from './emailCodes';
 
 /** Deletes the member's data and then the Auth user, who can therefore repeat a failed request. */
@@ -12,7 +11,7 @@ export async function deleteAccount(
   { shouldKeepSavedAccount }: DeleteAccountRequest,
 ): Promise<void> {
   const { auth, firestore } = dependencies;
-  const user = await findUser(auth, { uid: userId });
+  const user = await findAuthUser(auth, { uid: userId });
   if (shouldKeepSavedAccount && user !== null && isSavedAccount(user)) return;
   await deleteMember(dependencies, userId);
   await getEmailCodeReference(firestore, userId).delete();

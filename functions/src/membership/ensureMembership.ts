@@ -1,31 +1,11 @@
-import { FirebaseAuthError, type Auth, type UserRecord } from 'firebase-admin/auth';
+import type { UserRecord } from 'firebase-admin/auth';
 
 import { DEFAULT_PROFILE, type Member } from '../../../src/domain/member';
-import { ServerError } from '../../../src/domain/serverError';
+import { isSavedAccount, readAuthUser } from '../authUsers';
 import type { CallableDependencies } from '../callable';
 import { getMemberReference } from '../references';
 import { runInTransaction } from '../transactionContext';
 import { createSoloList, findMember } from './memberDocuments';
-
-const PROVIDER_IDS = ['apple.com', 'google.com'];
-
-/** An unverified address does not count, because a client can put one on its own Auth user. */
-export function isSavedAccount(user: UserRecord): boolean {
-  return (
-    user.emailVerified || user.providerData.some((info) => PROVIDER_IDS.includes(info.providerId))
-  );
-}
-
-/** An ID token stays valid for up to an hour after its user is deleted, so this asks Auth. */
-export async function readAuthUser(auth: Auth, userId: string): Promise<UserRecord> {
-  try {
-    return await auth.getUser(userId);
-  } catch (error) {
-    const isDeleted = error instanceof FirebaseAuthError && error.code === 'auth/user-not-found';
-    if (!isDeleted) throw error;
-    throw new ServerError({ code: 'unauthenticated' }, `Auth user ${userId} not found`);
-  }
-}
 
 /** The partner can read `accountId`, so it is the uid and not an address or a provider's id. */
 function getAccountId(user: UserRecord): string | null {

@@ -8,16 +8,15 @@ import {
   type NotificationKind,
 } from '../../../src/domain/notificationPayload';
 import { getTaskCollection } from '../references';
+import type { DatabaseDependencies } from '../transactionContext';
 import { claimDelivery, closeQuietWindow, openQuietWindow } from './deliveryRecords';
 import { isEventCurrent } from './eventValidity';
 import { getNotificationText } from './notificationText';
 import type { Notifier } from './notifier';
 import { sendWithRetry } from './sendWithRetry';
 
-export interface DeliveryContext {
-  firestore: Firestore;
+export interface DeliveryContext extends DatabaseDependencies {
   notifier: Notifier;
-  getNowMs: () => number;
   retryDelaysMs: readonly number[];
 }
 

@@ -1,7 +1,7 @@
-import type { Firestore } from 'firebase-admin/firestore';
 import { onDocumentCreated, type DocumentOptions } from 'firebase-functions/firestore';
 
 import { eventDocumentSchema } from '../../../src/domain/documents';
+import type { DatabaseDependencies } from '../transactionContext';
 import { deliverEvent } from './deliverEvent';
 import type { Notifier } from './notifier';
 import { RETRY_DELAYS_MS } from './sendWithRetry';
@@ -16,7 +16,7 @@ export interface NotifierDependencies {
 }
 
 export function createNotificationFunctions(
-  dependencies: NotifierDependencies & { firestore: Firestore; getNowMs: () => number },
+  dependencies: NotifierDependencies & DatabaseDependencies,
 ): Record<string, unknown> {
   const context = { ...dependencies, retryDelaysMs: RETRY_DELAYS_MS };
   const options = {

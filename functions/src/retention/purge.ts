@@ -1,7 +1,6 @@
 import {
   GrpcStatus,
   Timestamp,
-  type Firestore,
   type Query,
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
@@ -9,17 +8,13 @@ import * as logger from 'firebase-functions/logger';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
 import { DAY_MS } from '../../../src/domain/time';
+import type { DatabaseDependencies } from '../transactionContext';
 
 export const DELETED_TASK_RETENTION_DAYS = 30;
 export const EVENT_RETENTION_DAYS = 60;
 
 /** The server-only collections. Each of their documents has a `purgeAt` time. */
 const EXPIRING_COLLECTIONS = ['invites', 'rateLimits', 'emailCodes', 'deliveries', 'quietWindows'];
-
-export interface PurgeDependencies {
-  firestore: Firestore;
-  getNowMs: () => number;
-}
 
 /** Bounds the work on one query in one run. The next run continues with what is left. */
 interface PageLimits {
@@ -60,7 +55,7 @@ async function deleteInPages(
 
 /** Deletes the deleted tasks, events and server records that are past their retention. */
 export async function purgeExpiredData(
-  { firestore, getNowMs }: PurgeDependencies,
+  { firestore, getNowMs }: DatabaseDependencies,
   limits = DEFAULT_PAGE_LIMITS,
 ): Promise<void> {
   const nowMs = getNowMs();
@@ -84,7 +79,7 @@ export async function purgeExpiredData(
   await deleteInPages(queryExpired('lists'), deleteWithSubcollections, limits);
 }
 
-export function createPurgeFunction(dependencies: PurgeDependencies): ScheduleFunction {
+export function createPurgeFunction(dependencies: DatabaseDependencies): ScheduleFunction {
   return onSchedule({ schedule: 'every 60 minutes', timeoutSeconds: 540 }, () =>
     purgeExpiredData(dependencies),
   );

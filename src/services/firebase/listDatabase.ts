@@ -1,5 +1,4 @@
 import {
-  collection,
   disableNetwork,
   doc,
   enableNetwork,
@@ -7,7 +6,6 @@ import {
   onSnapshot,
   query,
   runTransaction,
-  Timestamp,
   where,
   type DocumentSnapshot,
   type Firestore,
@@ -15,13 +13,13 @@ import {
 } from 'firebase/firestore';
 import type { z } from 'zod';
 
-import { COMPLETION_EVENT_KINDS } from '../../domain/changeEvent';
 import { eventDocumentSchema, taskDocumentSchema } from '../../domain/documents';
 import { memberSchema, type Member, type MemberProfile } from '../../domain/member';
 import type { CrashReporter, Unsubscribe } from '../platform';
 import type { ListDatabase, LoadedList, MemberObserver, Observer, Scope } from '../server';
 import { commitOperation } from './commitOperation';
 import { runRequest, toServerError } from './errors';
+import { queryMembers, queryOpenTasks, queryRecentEvents, queryRecentTasks } from './listQueries';
 
 /** Without metadata changes, a listener stays silent when the server confirms its cached result. */
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
@@ -46,36 +44,13 @@ export function createListDatabase(
     return parseDocuments(snapshots, memberSchema).find(({ id }) => id !== memberId) ?? null;
   }
 
-  function queryMembers(listId: string): Query {
-    return query(collection(firestore, 'members'), where('listId', '==', listId));
-  }
-
-  function queryOpenTasks(listId: string): Query {
-    return query(collection(firestore, 'lists', listId, 'tasks'), where('status', '==', 'open'));
-  }
-
-  function queryRecentTasks(listId: string, sinceMs: number): Query {
-    return query(
-      collection(firestore, 'lists', listId, 'tasks'),
-      where('syncedAt', '>', Timestamp.fromMillis(sinceMs)),
-    );
-  }
-
-  function queryRecentEvents(listId: string, sinceMs: number): Query {
-    return query(
-      collection(firestore, 'lists', listId, 'events'),
-      where('kind', 'in', COMPLETION_EVENT_KINDS),
-      where('syncedAt', '>', Timestamp.fromMillis(sinceMs)),
-    );
-  }
-
   async function readList(scope: Scope, sinceMs: number): Promise<LoadedList> {
     const isClosed = where('status', 'in', ['done', 'deleted']);
     const [openTasks, closedTasks, events, members] = await Promise.all([
-      getDocsFromServer(queryOpenTasks(scope.listId)),
-      getDocsFromServer(query(queryRecentTasks(scope.listId, sinceMs), isClosed)),
-      getDocsFromServer(queryRecentEvents(scope.listId, sinceMs)),
-      getDocsFromServer(queryMembers(scope.listId)),
+      getDocsFromServer(queryOpenTasks(firestore, scope.listId)),
+      getDocsFromServer(query(queryRecentTasks(firestore, scope.listId, sinceMs), isClosed)),
+      getDocsFromServer(queryRecentEvents(firestore, scope.listId, sinceMs)),
+      getDocsFromServer(queryMembers(firestore, scope.listId)),
     ]);
     return {
       tasks: parseDocuments([...openTasks.docs, ...closedTasks.docs], taskDocumentSchema),
@@ -129,7 +104,7 @@ export function createListDatabase(
   }
 
   function subscribeToPartner(scope: Scope, observer: Observer<Member | null>): Unsubscribe {
-    return onSnapshot(queryMembers(scope.listId), LISTEN_OPTIONS, {
+    return onSnapshot(queryMembers(firestore, scope.listId), LISTEN_OPTIONS, {
       next(snapshot) {
         if (!snapshot.metadata.fromCache) observer.onValue(findPartner(snapshot.docs, scope));
       },
@@ -161,9 +136,17 @@ export function createListDatabase(
       runRequest('commitOperation', () => commitOperation(firestore, scope, operation)),
     loadList: (scope, sinceMs) => runRequest('loadList', () => loadList(scope, sinceMs)),
     subscribeToTasks: (listId, sinceMs, observer) =>
-      subscribeToChanges(queryRecentTasks(listId, sinceMs), taskDocumentSchema, observer),
+      subscribeToChanges(
+        queryRecentTasks(firestore, listId, sinceMs),
+        taskDocumentSchema,
+        observer,
+      ),
     subscribeToCompletionEvents: (listId, sinceMs, observer) =>
-      subscribeToChanges(queryRecentEvents(listId, sinceMs), eventDocumentSchema, observer),
+      subscribeToChanges(
+        queryRecentEvents(firestore, listId, sinceMs),
+        eventDocumentSchema,
+        observer,
+      ),
     subscribeToMember,
     subscribeToPartner,
     updateProfile: (memberId, changes) =>

@@ -2,7 +2,8 @@ import { deleteApp } from 'firebase-admin/app';
 
 import { connectAdmin } from '../../../dev/adminConnection';
 import { createFakeCredential } from '../../../dev/testLogins';
-import { findAddressOwnerId, findUser } from '../../../functions/src/account/accountAddresses';
+import { findAddressOwnerId } from '../../../functions/src/account/accountAddresses';
+import { findAuthUser } from '../../../functions/src/authUsers';
 import { deleteAccount } from '../../../src/sync/accountSession';
 import { createAddress, fetchEmailCode } from '../../support/accountEmail';
 import { expectRefusal } from '../../support/accountFunctions';
@@ -98,7 +99,7 @@ describe('deleteAccount', () => {
       expect(snapshots.filter((snapshot) => snapshot.exists).map(({ ref }) => ref.path)).toEqual(
         [],
       );
-      expect(await findUser(auth, { uid: memberId })).toBeNull();
+      expect(await findAuthUser(auth, { uid: memberId })).toBeNull();
     },
   );
 

@@ -3,7 +3,7 @@ import { deleteApp } from 'firebase-admin/app';
 
 import { connectAdmin } from '../../../dev/adminConnection';
 import { createFakeCredential } from '../../../dev/testLogins';
-import { findUser } from '../../../functions/src/account/accountAddresses';
+import { findAuthUser } from '../../../functions/src/authUsers';
 import type { SignInMethod } from '../../../src/domain/account';
 import { DEFAULT_PROFILE } from '../../../src/domain/member';
 import { selectHasLostCredentials } from '../../../src/store/syncSelectors';
@@ -137,7 +137,7 @@ test('removes the abandoned anonymous member from their shared list', async () =
 
   const list = await firestore.doc(`lists/${listId}`).get();
   expect(list.get('memberIds')).toEqual([partnerDevice.getScope().memberId]);
-  expect(await findUser(auth, { uid: memberId })).toBeNull();
+  expect(await findAuthUser(auth, { uid: memberId })).toBeNull();
 });
 
 test('lets a phone save its tasks again after the account was deleted on another', async () => {
