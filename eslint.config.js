@@ -65,6 +65,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line', 'consistent'],
       'no-nested-ternary': 'error',
       'import/order': [
         'error',

@@ -52,8 +52,9 @@ export function createListBuilder(settings: ListBuilderSettings): ListBuilder {
       : { memberId, partnerId };
     const context = { ...memberIds, listId, completionEvent: null };
     const result = applyOperation(tasks.get(operation.taskId) ?? null, operation, context);
-    if (result === null)
+    if (result === null) {
       throw new Error(`"${operation.kind}" has no effect on task ${operation.taskId}`);
+    }
     tasks.set(operation.taskId, { ...result.task, syncedAt: operation.at });
     events.push({ ...result.event, syncedAt: operation.at });
   }

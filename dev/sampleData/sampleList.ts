@@ -50,11 +50,12 @@ export function addSampleHistory(builder: ListBuilder): void {
   let taskIndex = 0;
   for (let dayIndex = 0; dayIndex < HISTORY_DAY_COUNT; dayIndex++) {
     const completionCount = DAILY_COMPLETION_COUNTS[dayIndex % DAILY_COMPLETION_COUNTS.length] ?? 0;
-    for (let index = 0; index < completionCount; index++, taskIndex++) {
+    for (let index = 0; index < completionCount; index++) {
       const ageMs = dayIndex * DAY_MS + index * HOUR_MS + ((taskIndex * 7 + 3) % 60) * MINUTE_MS;
       const title = FINISHED_TITLES[taskIndex % FINISHED_TITLES.length] ?? '';
       const taskId = builder.addTask(title, { ageMs: ageMs + HOUR_MS });
       builder.completeTask(taskId, { ageMs, actor: taskIndex % 2 === 0 ? 'me' : 'partner' });
+      taskIndex += 1;
     }
   }
 }

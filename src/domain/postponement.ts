@@ -2,14 +2,16 @@ import { addDays, DAYS_PER_WEEK } from './localDate';
 import { getEffectiveDueDate, type Task } from './task';
 import type { LocalDate } from './time';
 
-const POSTPONE_DAY_COUNTS = [
+export type PostponeName = 'tomorrow' | 'inThreeDays' | 'nextWeek';
+
+const POSTPONE_DAY_COUNTS: { name: PostponeName; dayCount: number }[] = [
   { name: 'tomorrow', dayCount: 1 },
   { name: 'inThreeDays', dayCount: 3 },
   { name: 'nextWeek', dayCount: DAYS_PER_WEEK },
-] as const;
+];
 
 export interface PostponeOption {
-  name: (typeof POSTPONE_DAY_COUNTS)[number]['name'];
+  name: PostponeName;
   date: LocalDate;
 }
 

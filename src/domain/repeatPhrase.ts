@@ -48,8 +48,9 @@ function findTrailingPhrase(tokens: Token[]): PhraseMatch | null {
   for (const [index, firstToken] of candidates.entries()) {
     const phraseWords = words.slice(index);
     const repeat = parsePhraseTokens(phraseWords);
-    if (repeat)
+    if (repeat) {
       return { repeat, firstToken, precedingTokens: tokens.slice(0, -phraseWords.length) };
+    }
   }
   return null;
 }

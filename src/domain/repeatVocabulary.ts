@@ -33,9 +33,21 @@ const PERIOD_BY_ADVERB = new Map([
   ['annually', YEAR],
 ]);
 
-const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(
-  ' ',
-);
+const NUMBER_WORDS = [
+  'zero',
+  'one',
+  'two',
+  'three',
+  'four',
+  'five',
+  'six',
+  'seven',
+  'eight',
+  'nine',
+  'ten',
+  'eleven',
+  'twelve',
+];
 const WEEKDAY_NAMES = moment.weekdays().map((name) => name.toLowerCase());
 const WEEKDAY_ABBREVIATIONS = [
   ['sun'],

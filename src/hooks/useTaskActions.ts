@@ -97,8 +97,9 @@ function createTaskActions({
       if (nextDueAt) reportResult('Skipped', commands.skipTask(id, nextDueAt));
     },
     postponeTask({ id, nextDueAt }, postponedUntil) {
-      if (nextDueAt)
+      if (nextDueAt) {
         reportResult('Postponed', commands.postponeTask(id, nextDueAt, postponedUntil));
+      }
     },
   };
 }

@@ -8,7 +8,8 @@ export function useUndoScope(): void {
   const feedbackStore = useFeedbackStore();
   useEffect(
     () =>
-      listStore.subscribe(({ session }, { session: { member: previousMember } }) => {
+      listStore.subscribe(({ session }, previousState) => {
+        const previousMember = previousState.session.member;
         if (previousMember === null || previousMember.listId === session.member?.listId) return;
         const snackbars = feedbackStore
           .getState()

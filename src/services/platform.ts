@@ -1,5 +1,8 @@
 export type Unsubscribe = () => void;
 
+/** A number in React Native, and an object in Node. */
+export type TimeoutHandle = ReturnType<typeof setTimeout>;
+
 /** The subset of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;

@@ -47,8 +47,9 @@ describe('switchAccount', () => {
     const context = await startDeviceWithTasks();
     const storedTexts: string[] = [];
     context.device.user.subscribe((user) => {
-      if (user?.id === SAVED_MEMBER_ID)
+      if (user?.id === SAVED_MEMBER_ID) {
         storedTexts.push(readStoredText(context.device.storedEntries));
+      }
     });
 
     await switchAccount(context, context.pendingSignIn, 'discard');

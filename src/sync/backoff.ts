@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../domain/time';
+import type { TimeoutHandle } from '../services/platform';
 
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 300 * SECOND_MS;
@@ -18,7 +19,7 @@ export interface Backoff {
 
 export function createBackoff(retry: () => void): Backoff {
   let attemptCount = 0;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timer: TimeoutHandle | undefined;
 
   function cancelTimer(): void {
     clearTimeout(timer);

@@ -1,6 +1,6 @@
 import { getMsUntilNextDay } from '../domain/localDate';
 import { MINUTE_MS } from '../domain/time';
-import type { Unsubscribe } from '../services/platform';
+import type { TimeoutHandle, Unsubscribe } from '../services/platform';
 import type { SyncServices } from '../services/services';
 import { evictHistory } from '../store/cacheTransitions';
 import { readCalendar, type ListStore } from '../store/listState';
@@ -10,7 +10,7 @@ const POLL_INTERVAL_MS = MINUTE_MS;
 
 /** Keeps `today` and `timeZone` current, and evicts old history at launch and on each new day. */
 export function watchCalendar(store: ListStore, { clock, lifecycle }: SyncServices): Unsubscribe {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timer: TimeoutHandle | undefined;
 
   function updateCalendar(): void {
     store.setState((state) => evictHistory({ ...state, ...readCalendar(clock) }, clock.getNowMs()));

@@ -2,7 +2,7 @@ import type { ChangeEvent } from '../domain/changeEvent';
 import type { Member } from '../domain/member';
 import type { Task } from '../domain/task';
 import { DAY_MS, SECOND_MS } from '../domain/time';
-import type { Unsubscribe } from '../services/platform';
+import type { TimeoutHandle, Unsubscribe } from '../services/platform';
 import type { Observer, Scope } from '../services/server';
 import { HISTORY_MS, receiveEvents, receiveTasks, replaceRecords } from '../store/cacheTransitions';
 import type { Cursors, ListState } from '../store/listState';
@@ -84,7 +84,7 @@ function startListener<Value>(
 /** Follows the member's own document, and through it the state of the connection. */
 export function startMemberListener(context: SyncContext, scope: Scope): SyncWorker {
   function subscribeToMember(observer: Observer<Member | null>): Unsubscribe {
-    let graceTimer: ReturnType<typeof setTimeout> | undefined;
+    let graceTimer: TimeoutHandle | undefined;
     const unsubscribe = context.services.database.subscribeToMember(scope.memberId, {
       ...observer,
       onValue(member) {

@@ -1,5 +1,5 @@
 import type { PushService, ReceivedNotification } from '../services/notifications';
-import type { Unsubscribe } from '../services/platform';
+import type { TimeoutHandle, Unsubscribe } from '../services/platform';
 
 /** Notifications that are less than this far apart belong to one burst. */
 export const BURST_GAP_MS = 1500;
@@ -13,7 +13,7 @@ export function subscribeToBursts(
   handler: (notification: ReceivedNotification, notificationCount: number) => void,
 ): Unsubscribe {
   let notificationCount = 0;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timer: TimeoutHandle | undefined;
 
   function endBurst(lastNotification: ReceivedNotification): void {
     if (notificationCount > 1) handler(lastNotification, notificationCount);

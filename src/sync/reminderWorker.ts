@@ -5,6 +5,7 @@ import {
   getReminderTimesMs,
   type ReminderSchedule,
 } from '../domain/reminder';
+import type { TimeoutHandle } from '../services/platform';
 import { getProfile } from '../store/session';
 import { selectMemberIds, selectOpenTasks } from '../store/taskSelectors';
 import type { NotificationContext } from './notificationController';
@@ -35,7 +36,7 @@ export function startReminderWorker(context: NotificationContext): ReminderWorke
   /** Undefined while the system's pending reminders are unknown: at launch and after a failure. */
   let appliedSchedule: ReminderSchedule | null | undefined;
   let lastUpdate = Promise.resolve();
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timer: TimeoutHandle | undefined;
 
   async function applySchedule(): Promise<void> {
     const schedule = getReminderSchedule(context);

@@ -22,8 +22,9 @@ export interface SyncWorker {
 }
 
 export function setServerReachable({ store }: SyncContext, isServerReachable: boolean): void {
-  if (store.getState().isServerReachable !== isServerReachable)
+  if (store.getState().isServerReachable !== isServerReachable) {
     store.setState({ isServerReachable });
+  }
 }
 
 /** Shows the offline indicator for an unreachable server, and reports an unexpected `error` once. */

@@ -1,3 +1,4 @@
+import type { TimeoutHandle } from '../services/platform';
 import { createPlacementReporter } from './placementReporter';
 import type { WidgetContext } from './widgetContext';
 import { createWidgetModel } from './widgetModel';
@@ -20,7 +21,7 @@ export function startRedrawWorker(context: WidgetContext): RedrawWorker {
   const drawnModels = new Map<number, string>();
   let lastRedraw = Promise.resolve();
   let isRedrawQueued = false;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timer: TimeoutHandle | undefined;
 
   async function drawChangedWidgets(): Promise<void> {
     isRedrawQueued = false;

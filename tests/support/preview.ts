@@ -35,8 +35,9 @@ export const test = baseTest.extend<{ openDevice: OpenDevice }>({
       page.on('pageerror', (error) => consoleProblems.push(error.message));
       page.on('console', (message) => {
         const isProblem = ['warning', 'error'].includes(message.type());
-        if (isProblem && !EXPECTED_LOG_PATTERN.test(message.text()))
+        if (isProblem && !EXPECTED_LOG_PATTERN.test(message.text())) {
           consoleProblems.push(message.text());
+        }
       });
       await emulateSafeAreaInsets(page);
       // Against `npm run dev`, a saved file would otherwise reload the page in mid-test.

@@ -59,8 +59,9 @@ export async function renderApp(options: RenderOptions = {}) {
   const partnerId = partnerName === null ? null : PARTNER_ID;
   const server = createFakeServer();
   server.writeMember(MEMBER_ID, { listId: LIST_ID, displayName });
-  if (partnerName !== null)
+  if (partnerName !== null) {
     server.writeMember(PARTNER_ID, { listId: LIST_ID, displayName: partnerName });
+  }
   const builder = createListBuilder({
     listId: LIST_ID,
     memberId: MEMBER_ID,

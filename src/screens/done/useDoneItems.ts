@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useListState } from '../../hooks/useApp';
-import { useDisplayedItems, type ListRef } from '../shared/useDisplayedItems';
+import { useDisplayedItems, type DisplayedItems, type ListRef } from '../shared/useDisplayedItems';
 import { selectDoneItems, type DoneItem } from './doneItems';
 
-interface DoneItems extends ReturnType<typeof useDisplayedItems> {
+interface DoneItems extends DisplayedItems {
   itemsByKey: ReadonlyMap<string, DoneItem>;
 }
 

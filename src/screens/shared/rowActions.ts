@@ -1,19 +1,19 @@
 import type { AccessibilityProps } from 'react-native';
 
 import type { AssigneeRole } from '../../domain/assignee';
-import { getPostponeOptions, type PostponeOption } from '../../domain/postponement';
+import { getPostponeOptions, type PostponeName } from '../../domain/postponement';
 import { isRecurring, type Task } from '../../domain/task';
 import type { LocalDate } from '../../domain/time';
 import type { TaskActions } from '../../hooks/useTaskActions';
 
-const POSTPONE_LABELS: Record<PostponeOption['name'], string> = {
+const POSTPONE_LABELS: Record<PostponeName, string> = {
   tomorrow: 'Postpone until tomorrow',
   inThreeDays: 'Postpone for three days',
   nextWeek: 'Postpone until next week',
 };
 
 export interface RowAction {
-  name: 'complete' | AssigneeRole | 'delete' | 'skip' | PostponeOption['name'];
+  name: 'complete' | AssigneeRole | 'delete' | 'skip' | PostponeName;
   /** What the screen reader calls the action. */
   label: string;
   run: () => void;

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, useState, type RefObject } from 'react'
 
 import { isJustCompleted } from '../../domain/task';
 import { useClient } from '../../hooks/useApp';
+import type { TimeoutHandle } from '../../services/platform';
 import type { ListState } from '../../store/listState';
 import { DURATIONS_MS } from '../../theme/scales';
 
@@ -27,7 +28,7 @@ export interface DisplayedItems extends RowHold {
 
 function useRowHold(): RowHold & { isHeld: boolean } {
   const [isHeld, setIsHeld] = useState(false);
-  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const timerRef = useRef<TimeoutHandle>(undefined);
   const releaseRows = useCallback(() => setIsHeld(false), []);
   const holdRows = useCallback(() => {
     setIsHeld(true);

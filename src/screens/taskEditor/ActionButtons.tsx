@@ -5,7 +5,7 @@ import { Button, type ButtonProps } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { PickerSheet } from '../../components/PickerSheet';
 import { formatWeekdayDate } from '../../domain/dateLabel';
-import { getPostponeOptions, type PostponeOption } from '../../domain/postponement';
+import { getPostponeOptions, type PostponeName } from '../../domain/postponement';
 import { isReady, isRecurring, type Task } from '../../domain/task';
 import type { LocalDate } from '../../domain/time';
 import { OptionRow } from './OptionRow';
@@ -16,7 +16,7 @@ const MIN_BUTTON_WIDTH_PX = 134;
 /** In a narrower window, an icon would make the longest label wrap. */
 const MIN_ICON_WINDOW_WIDTH_PX = 340;
 
-const POSTPONE_ROWS: Record<PostponeOption['name'], { label: string; icon: IconName }> = {
+const POSTPONE_ROWS: Record<PostponeName, { label: string; icon: IconName }> = {
   tomorrow: { label: 'Tomorrow', icon: 'wb-twilight' },
   inThreeDays: { label: 'In three days', icon: 'date-range' },
   nextWeek: { label: 'Next week', icon: 'event' },

@@ -56,9 +56,11 @@ export function TaskEditor({ task, onClose }: TaskEditorProps): ReactElement {
   function revealFirstError(): void {
     setHasSubmitted(true);
     feedback.announceText(`Not saved. ${firstError}`);
-    if (errors.title) titleRef.current?.focus();
-    else if (errors.notes) notesRef.current?.focus();
-    else {
+    if (errors.title) {
+      titleRef.current?.focus();
+    } else if (errors.notes) {
+      notesRef.current?.focus();
+    } else {
       Keyboard.dismiss();
       scrollRef.current?.scrollToEnd();
     }
