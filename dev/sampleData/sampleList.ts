@@ -1,3 +1,4 @@
+import { HISTORY_DAY_COUNT } from '../../src/domain/limits';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import type { ListBuilder } from './listBuilder';
 
@@ -15,13 +16,14 @@ const FINISHED_TITLES = [
   'Take the glass to recycling',
 ];
 
-/** The number of one-off tasks finished on each day, counting back from today, over and over. */
+/** The number of one-off tasks finished on each day, counting back from today, in a cycle. */
 const DAILY_COMPLETION_COUNTS = [2, 2, 1, 3, 4, 1, 2];
-const HISTORY_DAY_COUNT = 29;
+/** One day less than Done lists, because the oldest completions are some hours older still. */
+const SAMPLE_DAY_COUNT = HISTORY_DAY_COUNT - 1;
 
 /** Adds the open tasks of a typical household, with recurring ones both ready and coming up. */
 export function addSampleTasks(builder: ListBuilder): void {
-  const ageMs = HISTORY_DAY_COUNT * DAY_MS;
+  const ageMs = SAMPLE_DAY_COUNT * DAY_MS;
   const notes = 'The fern only needs a little.';
   const plantsId = builder.addTask('Water plants every Wed, Sun', { ageMs, assignee: 'me', notes });
   builder.addTask('Book the boiler service', { ageMs, assignee: 'me' });
@@ -48,7 +50,7 @@ export function addSampleTasks(builder: ListBuilder): void {
 /** Adds a month of one-off tasks that the two members finished in turn. */
 export function addSampleHistory(builder: ListBuilder): void {
   let taskIndex = 0;
-  for (let dayIndex = 0; dayIndex < HISTORY_DAY_COUNT; dayIndex++) {
+  for (let dayIndex = 0; dayIndex < SAMPLE_DAY_COUNT; dayIndex++) {
     const completionCount = DAILY_COMPLETION_COUNTS[dayIndex % DAILY_COMPLETION_COUNTS.length] ?? 0;
     for (let index = 0; index < completionCount; index++) {
       const ageMs = dayIndex * DAY_MS + index * HOUR_MS + ((taskIndex * 7 + 3) % 60) * MINUTE_MS;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from './Text';
 
 interface TabHeaderProps {
-  eyebrow: string;
+  overline: string;
   title: string;
   /** Wraps below the title when both do not fit on one line. */
   trailing?: ReactNode;
@@ -13,7 +13,7 @@ interface TabHeaderProps {
 
 /** The header of a tab. The screen supplies the top inset, the gutter and the space below. */
 export function TabHeader({
-  eyebrow,
+  overline,
   title,
   trailing,
   className = '',
@@ -24,7 +24,7 @@ export function TabHeader({
     >
       <View className="max-w-full">
         <Text variant="secondary" color="textSecondary">
-          {eyebrow}
+          {overline}
         </Text>
         <Text variant="title">{title}</Text>
       </View>

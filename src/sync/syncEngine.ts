@@ -24,7 +24,7 @@ export interface SyncEngine {
   pushChanges(timeoutMs: number): Promise<boolean>;
   /** Resolves to true once the server's latest tasks have arrived, or to false after `timeoutMs`. */
   pullChanges(timeoutMs: number): Promise<boolean>;
-  /** Runs `action`, which changes the user or the list, with nothing else talking to the server. */
+  /** Runs `action`, which changes the user or the list, while every worker is stopped. */
   runWhileStopped<Result>(action: () => Promise<Result>): Promise<Result>;
 }
 
@@ -63,7 +63,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     retryWorkers();
   }
 
-  function followState(state: ListState, previousState: ListState): void {
+  function respondToStateChange(state: ListState, previousState: ListState): void {
     updateWorkers();
     const hasNetworkReturned = state.isNetworkConnected && !previousState.isNetworkConnected;
     // After a Discard, no commit is left whose success would end the offline state.
@@ -85,7 +85,7 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
         store.setState({ isNetworkConnected }),
       ),
       services.lifecycle.subscribeToForeground(retryNow),
-      store.subscribe(followState),
+      store.subscribe(respondToStateChange),
       services.auth.subscribeToUser((user) => store.setState((state) => receiveUser(state, user))),
     ];
   }

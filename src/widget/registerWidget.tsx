@@ -32,7 +32,7 @@ function runWidgetTask(
     case 'WIDGET_DELETED':
       return controller.removeWidget(widgetId);
     case 'WIDGET_CLICK': {
-      // The library opens links natively, so only ticks arrive. An older version may have drawn one.
+      // The library opens links natively, so only completions arrive, possibly in an older format.
       const tap = completionTapSchema.safeParse(clickActionData).data;
       return tap ? controller.completeTask(widgetId, tap) : controller.refreshWidgets(widgetId);
     }

@@ -25,7 +25,7 @@ export interface WidgetRow {
   taskId: string;
   title: string;
   assignee: AssigneeRole;
-  /** The occurrence that a tick on this row completes. Null for a one-off task. */
+  /** The occurrence that a tap on this row's circle completes. Null for a one-off task. */
   occurrenceDate: LocalDate | null;
 }
 

@@ -10,7 +10,7 @@ import type { WidgetContext } from './widgetContext';
 const PULL_TIMEOUT_MS = 10 * SECOND_MS;
 /** Together with `PULL_TIMEOUT_MS`, below the 30 s of the widget's headless task. */
 export const PUSH_TIMEOUT_MS = 15 * SECOND_MS;
-/** After a tick the next task moves up under the finger, so that position ignores taps briefly. */
+/** After a completion the next task takes its `rowIndex`, which ignores taps for this long. */
 export const ROW_LOCK_DURATION_MS = 600;
 
 /** Only `loadList` rejects. A method that waits for the network does so with a timeout. */

@@ -11,12 +11,12 @@ import {
   SCREENSHOT_DEVICE,
 } from './capture';
 
-const STATES: (SeedOptions & { name: string; eyebrow: string })[] = [
-  { name: 'recurring', eyebrow: '3 ready, 3 coming up', buildList: addSampleTasks },
-  { name: 'recurring-empty', eyebrow: 'Chores that come back' },
+const STATES: (SeedOptions & { name: string; overline: string })[] = [
+  { name: 'recurring', overline: '3 ready, 3 coming up', buildList: addSampleTasks },
+  { name: 'recurring-empty', overline: 'Chores that come back' },
   {
     name: 'recurring-ready-never-done',
-    eyebrow: '2 ready',
+    overline: '2 ready',
     buildList(builder) {
       builder.addTask('Water plants every Sunday', { assignee: 'me' });
       builder.addTask('Change sheets 2 weeks after done');
@@ -24,7 +24,7 @@ const STATES: (SeedOptions & { name: string; eyebrow: string })[] = [
   },
   {
     name: 'recurring-coming-up',
-    eyebrow: '2 coming up',
+    overline: '2 coming up',
     buildList(builder) {
       builder.completeTask(builder.addTask('Feed the fish every day', { isAlternating: true }));
       builder.completeTask(builder.addTask('Service the boiler yearly'), { actor: 'partner' });
@@ -32,7 +32,7 @@ const STATES: (SeedOptions & { name: string; eyebrow: string })[] = [
   },
   {
     name: 'recurring-longest',
-    eyebrow: '1 ready, 1 coming up',
+    overline: '1 ready, 1 coming up',
     ...LONGEST_NAMES,
     buildList(builder) {
       const text = 'Task every 3 weeks on Mon, Tue, Wed, Thu, Sat and Sun';
@@ -43,12 +43,12 @@ const STATES: (SeedOptions & { name: string; eyebrow: string })[] = [
   },
 ];
 
-for (const { name, eyebrow, ...seedOptions } of STATES) {
+for (const { name, overline, ...seedOptions } of STATES) {
   test(name, async ({ openDevice }) => {
     const page = await openDevice(SCREENSHOT_DEVICE);
     await seedList(page, seedOptions);
     await openTab(page, 'Recurring');
-    await expect(page.getByText(eyebrow, { exact: true })).toBeVisible();
+    await expect(page.getByText(overline, { exact: true })).toBeVisible();
     await captureState(page, name);
     await captureOtherWidths(page, name);
   });

@@ -24,17 +24,17 @@ export function createSyncDevice(server: FakeServer, name: string) {
   let appProcess = createAppProcess();
 
   function createAppProcess() {
-    const status = { isAlive: true };
+    const status = { isRunning: true };
     const client = createClient({
       ...device.services,
       storage: createFakeStorage(device.storedEntries, () => {
-        if (status.isAlive && storageFaults.writeCountBeforeCrash-- === 0) killApp();
-        if (!status.isAlive) throw new Error('The process has ended');
+        if (status.isRunning && storageFaults.writeCountBeforeCrash-- === 0) killApp();
+        if (!status.isRunning) throw new Error('The process has ended');
         if (storageFaults.isFull) throw new RangeError('The storage is full');
       }),
       crashReporter: {
         reportError(error) {
-          if (status.isAlive) device.reportedErrors.push(error);
+          if (status.isRunning) device.reportedErrors.push(error);
         },
       },
     });
@@ -44,7 +44,7 @@ export function createSyncDevice(server: FakeServer, name: string) {
   /** Ends the process at once: a write that has not reached the storage is lost. */
   function killApp() {
     storageFaults.writeCountBeforeCrash = Infinity;
-    appProcess.status.isAlive = false;
+    appProcess.status.isRunning = false;
     appProcess.client.stop();
   }
 
@@ -73,7 +73,7 @@ export function createSyncDevice(server: FakeServer, name: string) {
     get commands() {
       return appProcess.client.commands;
     },
-    isAlive: () => appProcess.status.isAlive,
+    isRunning: () => appProcess.status.isRunning,
     killApp,
     launchApp,
     getState,

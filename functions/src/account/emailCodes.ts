@@ -44,7 +44,7 @@ function hashCode(key: string, { userId, email, code }: EmailCode): Buffer {
     .digest();
 }
 
-export function createRandomCode(): string {
+export function createRandomEmailCode(): string {
   return String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
 }
 

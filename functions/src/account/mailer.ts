@@ -19,7 +19,7 @@ export interface SmtpSettings {
   senderAddress: string;
 }
 
-/** Nodemailer's defaults are minutes, and the app gives up on a call after 30 s. */
+/** Nodemailer's defaults are minutes, and the app's call times out after 30 s. */
 const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
 const TIMEOUT_OPTION_NAMES = ['connectionTimeout', 'greetingTimeout', 'socketTimeout'];
 

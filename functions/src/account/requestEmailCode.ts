@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
 import type { Caller } from '../callable';
 import { consumeRateLimits, type RateLimit } from '../rateLimiter';
 import { createCodeEmail } from './codeEmail';
-import { createRandomCode, storeCode, type EmailCodeDependencies } from './emailCodes';
+import { createRandomEmailCode, storeCode, type EmailCodeDependencies } from './emailCodes';
 import type { Mailer } from './mailer';
 
 export function getRecipientLimits(email: string): RateLimit[] {
@@ -26,7 +26,7 @@ export async function requestEmailCode(
   { userId, clientAddress }: Caller,
   { email }: EmailCodeRequest,
 ): Promise<void> {
-  const code = createRandomCode();
+  const code = createRandomEmailCode();
   const recipientAttempt = await consumeRateLimits(dependencies, getRecipientLimits(email));
   try {
     await consumeRateLimits(dependencies, getClientLimits(clientAddress));

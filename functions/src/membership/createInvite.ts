@@ -20,14 +20,14 @@ import { isListFull, readMembership } from './memberDocuments';
 /** For this long after its expiry, a code is reported as expired instead of invalid. */
 const EXPIRED_INVITE_RETENTION_MS = 30 * DAY_MS;
 
-function createRandomCode(): string {
+function createRandomInviteCode(): string {
   return Array.from({ length: INVITE_CODE_LENGTH }, () =>
     INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
   ).join('');
 }
 
 async function findUnusedCode(context: TransactionContext): Promise<string> {
-  const code = createRandomCode();
+  const code = createRandomInviteCode();
   return (await findInvite(context, code)) === null ? code : findUnusedCode(context);
 }
 

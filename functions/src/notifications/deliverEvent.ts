@@ -9,7 +9,7 @@ import {
 } from '../../../src/domain/notificationPayload';
 import { getTaskCollection } from '../references';
 import type { DatabaseDependencies } from '../transactionContext';
-import { claimDelivery, closeQuietWindow, openQuietWindow } from './deliveryRecords';
+import { cancelAlertCooldown, claimDelivery, startAlertCooldown } from './deliveryRecords';
 import { isEventCurrent } from './eventValidity';
 import { getNotificationText } from './notificationText';
 import type { Notifier } from './notifier';
@@ -51,7 +51,7 @@ async function notifyRecipient(
   const task = taskDocumentSchema.optional().parse(snapshot.data());
   if (task === undefined || !(await isEventCurrent(firestore, event, task, recipient))) return;
 
-  const isAlert = await openQuietWindow(firestore, recipient.id, getNowMs());
+  const isAlert = await startAlertCooldown(firestore, recipient.id, getNowMs());
   const text = getNotificationText(kind, event, actor?.displayName);
   const message = { text, isSilent: !isAlert, taskVersion: task.version };
   const isSent = await sendWithRetry(
@@ -60,7 +60,7 @@ async function notifyRecipient(
     retryDelaysMs,
   );
   // A dropped alert must not silence the notifications that follow it.
-  if (isAlert && !isSent) await closeQuietWindow(firestore, recipient.id);
+  if (isAlert && !isSent) await cancelAlertCooldown(firestore, recipient.id);
 }
 
 async function refreshWidget(

@@ -5,13 +5,14 @@ import type { ChangeEvent } from '../../../src/domain/changeEvent';
 import { DAY_MS, MINUTE_MS, timestampSchema } from '../../../src/domain/time';
 
 const DELIVERIES_COLLECTION = 'deliveries';
-const QUIET_WINDOWS_COLLECTION = 'quietWindows';
-const QUIET_WINDOW_MS = MINUTE_MS;
+const ALERT_COOLDOWNS_COLLECTION = 'quietWindows';
+/** For this long after an alert, notifications to the same member are silent. */
+const ALERT_COOLDOWN_MS = MINUTE_MS;
 
 /** Outlasts the platform's redelivery of an event. */
 const DELIVERY_RETENTION_MS = 7 * DAY_MS;
 
-const quietWindowSchema = z.object({ endsAt: timestampSchema });
+const alertCooldownSchema = z.object({ endsAt: timestampSchema });
 
 /** The errors of a conditional write that another writer got ahead of. */
 const writeConflictSchema = z.object({
@@ -48,24 +49,24 @@ export function claimDelivery(
 }
 
 /**
- * Starts the quiet window of `memberId` unless one is open, and resolves to whether it did. Of
+ * Starts the alert cooldown of `memberId` unless one is active, and resolves to whether it did. Of
  * concurrent callers one succeeds. It uses a precondition, because transactions from a long offline
  * queue would contend for the document's lock.
  */
-export async function openQuietWindow(
+export async function startAlertCooldown(
   firestore: Firestore,
   memberId: string,
   nowMs: number,
 ): Promise<boolean> {
-  const reference = firestore.collection(QUIET_WINDOWS_COLLECTION).doc(memberId);
+  const reference = firestore.collection(ALERT_COOLDOWNS_COLLECTION).doc(memberId);
   const snapshot = await reference.get();
-  const endsAt = nowMs + QUIET_WINDOW_MS;
+  const endsAt = nowMs + ALERT_COOLDOWN_MS;
   const record = { endsAt, purgeAt: endsAt + DAY_MS };
   if (!snapshot.exists) return isWriteAccepted(reference.create(record));
-  if (nowMs < quietWindowSchema.parse(snapshot.data()).endsAt) return false;
+  if (nowMs < alertCooldownSchema.parse(snapshot.data()).endsAt) return false;
   return isWriteAccepted(reference.update(record, { lastUpdateTime: snapshot.updateTime }));
 }
 
-export async function closeQuietWindow(firestore: Firestore, memberId: string): Promise<void> {
-  await firestore.collection(QUIET_WINDOWS_COLLECTION).doc(memberId).delete();
+export async function cancelAlertCooldown(firestore: Firestore, memberId: string): Promise<void> {
+  await firestore.collection(ALERT_COOLDOWNS_COLLECTION).doc(memberId).delete();
 }

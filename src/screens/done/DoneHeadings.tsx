@@ -12,7 +12,7 @@ import { WeekCard } from './WeekCard';
 export function DoneHeader({ hasEntries }: { hasEntries: boolean }): ReactElement {
   return (
     <View className="gap-3 pb-rowGap">
-      <TabHeader eyebrow={`The last ${HISTORY_DAY_COUNT} days`} title="Done" />
+      <TabHeader overline={`The last ${HISTORY_DAY_COUNT} days`} title="Done" />
       {hasEntries && <WeekCard />}
     </View>
   );

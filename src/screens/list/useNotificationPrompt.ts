@@ -6,9 +6,9 @@ import { getProfile } from '../../store/session';
 export interface NotificationPrompt {
   isVisible: boolean;
   /** Hides the explanation and shows the system dialog. */
-  accept(): void;
+  acceptPrompt(): void;
   /** Hides the explanation. Settings still offers the permission. */
-  decline(): void;
+  declinePrompt(): void;
 }
 
 /** Drives the explanation that precedes the system's permission dialog, once there is a partner. */
@@ -26,10 +26,10 @@ export function useNotificationPrompt(): NotificationPrompt {
 
   return {
     isVisible: hasPartner && isEnabled && isUndetermined && !hasAnsweredNotificationPrompt,
-    accept() {
+    acceptPrompt() {
       recordAnswer();
       void notifications.requestPermission();
     },
-    decline: recordAnswer,
+    declinePrompt: recordAnswer,
   };
 }

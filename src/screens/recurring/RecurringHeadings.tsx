@@ -12,7 +12,7 @@ import { ListSectionLabel } from '../shared/ListSectionLabel';
 const SECTION_LABELS: Record<RecurringSection, string> = { ready: 'Ready', comingUp: 'Coming up' };
 
 /** Returns "2 ready, 3 coming up", leaving out an empty section. */
-function getEyebrow({ ready, comingUp }: RecurringSections): string {
+function getOverline({ ready, comingUp }: RecurringSections): string {
   const counts: string[] = [];
   if (ready.length > 0) counts.push(`${ready.length} ready`);
   if (comingUp.length > 0) counts.push(`${comingUp.length} coming up`);
@@ -20,8 +20,8 @@ function getEyebrow({ ready, comingUp }: RecurringSections): string {
 }
 
 export function RecurringHeader(): ReactElement {
-  const eyebrow = useListState((state) => getEyebrow(selectRecurringSections(state)));
-  return <TabHeader eyebrow={eyebrow} title="Recurring" className="pb-1.5" />;
+  const overline = useListState((state) => getOverline(selectRecurringSections(state)));
+  return <TabHeader overline={overline} title="Recurring" className="pb-1.5" />;
 }
 
 export function RecurringSectionHeading({ section }: { section: RecurringSection }): ReactElement {

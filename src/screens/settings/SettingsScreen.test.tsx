@@ -15,7 +15,7 @@ async function renderSavedAccount(method: SignInMethod) {
 test.each([
   ['Sam', 'Sharing with Sam'],
   [null, 'Just you for now'],
-])('with partner %s, the eyebrow is "%s"', async (partnerName, expectedText) => {
+])('with partner %s, the overline is "%s"', async (partnerName, expectedText) => {
   await renderTab('Settings', { partnerName });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();

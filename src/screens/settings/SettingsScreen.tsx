@@ -16,7 +16,7 @@ import { ThemeSettings } from './ThemeSettings';
 export function SettingsScreen(): ReactElement {
   const { config } = useServices();
   const partnerName = usePartnerName();
-  const eyebrow = partnerName === null ? 'Just you for now' : `Sharing with ${partnerName}`;
+  const overline = partnerName === null ? 'Just you for now' : `Sharing with ${partnerName}`;
   return (
     <TabScreen title="Settings">
       {(scrollProps) => (
@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactElement {
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
         >
-          <TabHeader eyebrow={eyebrow} title="Settings" className="pb-3" />
+          <TabHeader overline={overline} title="Settings" className="pb-3" />
           <ProfileCard />
           <ColorSettings />
           <ThemeSettings />

@@ -7,7 +7,7 @@ interface TaskTitleProps {
   isChecked: boolean;
 }
 
-/** The title of a row, struck through once the row is ticked. */
+/** The title of a row, struck through while `isChecked`. */
 export function TaskTitle({ title, isChecked }: TaskTitleProps): ReactElement {
   return (
     <Text

@@ -7,7 +7,7 @@ import type { TimeoutHandle } from '../../services/platform';
 import type { ListState } from '../../store/listState';
 import { DURATIONS_MS } from '../../theme/scales';
 
-/** How long a completed row stays, ticked and struck through, before the gap closes. */
+/** How long a completed row stays, checked and struck through, before the gap closes. */
 export const COMPLETION_HOLD_MS = 400;
 /** Ends a hold that nothing releases, such as that of a touch which the system cancels. */
 export const HOLD_TIMEOUT_MS = 2000;

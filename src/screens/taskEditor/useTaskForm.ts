@@ -22,7 +22,7 @@ interface TaskFormState extends TaskFormValidation {
   applyEdits: (values: TaskEdits) => void;
 }
 
-/** Lays the member's changes over the live `task`. */
+/** Merges the member's edits with the current values of `task`. */
 export function useTaskForm(task: Task): TaskFormState {
   const context = { memberIds: useListState(selectMemberIds), today: useToday() };
   const [edits, setEdits] = useState<TaskEdits>({});

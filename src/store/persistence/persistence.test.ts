@@ -85,7 +85,7 @@ describe('the write order', () => {
       maya.storageFaults.writeCountBeforeCrash = writeCount;
       maya.addTask();
       await advanceClock();
-      expect(maya.isAlive()).toBe(false);
+      expect(maya.isRunning()).toBe(false);
       maya.network.setConnected(false);
 
       await maya.launchApp();
@@ -106,7 +106,7 @@ describe('the write order', () => {
       maya.storageFaults.writeCountBeforeCrash = writeCount;
       maya.network.setConnected(true);
       await advanceClock();
-      expect(maya.isAlive()).toBe(false);
+      expect(maya.isRunning()).toBe(false);
 
       await maya.launchApp();
 

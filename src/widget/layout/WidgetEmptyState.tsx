@@ -32,7 +32,7 @@ function Message({ model, colors, text, isTitle = false }: MessageProps): ReactE
   );
 }
 
-function hasRoomForGraphic({ model }: LayoutProps): boolean {
+function shouldShowGraphic({ model }: LayoutProps): boolean {
   return getBodyHeight(model.size) >= MIN_ILLUSTRATED_BODY_HEIGHT;
 }
 
@@ -49,7 +49,7 @@ export function WidgetWelcome(props: LayoutProps): ReactElement {
         borderRadius: RADII.card,
       }}
     >
-      {hasRoomForGraphic(props) && (
+      {shouldShowGraphic(props) && (
         <FlexWidget style={{ marginBottom: 6 }}>
           <BrandGraphic colors={props.colors} width={66} />
         </FlexWidget>
@@ -67,7 +67,7 @@ export function WidgetEmptyState({
   const isAllDone = reason === 'allDone';
   return (
     <FlexWidget style={{ ...FILL_PARENT, ...CENTERED, paddingBottom: SPACING.card }}>
-      {isAllDone && hasRoomForGraphic(props) && <AllDoneGraphic colors={props.colors} />}
+      {isAllDone && shouldShowGraphic(props) && <AllDoneGraphic colors={props.colors} />}
       <Message {...props} text={EMPTY_MESSAGES[reason]} isTitle={isAllDone} />
     </FlexWidget>
   );

@@ -39,7 +39,7 @@ describe('a redelivered event', () => {
   });
 });
 
-describe('the quiet window', () => {
+describe('the alert cooldown', () => {
   test.each([
     { gapsMs: [MINUTE_MS - 1], expected: [false, true] },
     { gapsMs: [MINUTE_MS], expected: [false, false] },
@@ -64,7 +64,7 @@ describe('the quiet window', () => {
     expect(getSilenceFlags(list).sort()).toEqual([false, ...Array(29).fill(true)]);
   });
 
-  test('lets one of 30 concurrent events alert after an earlier window has ended', async () => {
+  test('lets one of 30 concurrent events alert after an earlier cooldown has ended', async () => {
     const list = await createSharedList();
     await list.runHandler(await list.addTask());
     list.notifier.send.mockClear();

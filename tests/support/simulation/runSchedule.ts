@@ -61,7 +61,7 @@ export async function runSchedule(schedule: SimulationSchedule) {
     const { client } = device;
     const { queue } = device.getState();
     await client.waitForWrites();
-    if (client !== device.client || !device.isAlive() || device.getState().isStorageFull) return;
+    if (client !== device.client || !device.isRunning() || device.getState().isStorageFull) return;
     for (const entry of queue) savedOperations.get(device)!.add(entry.op);
   }
 
@@ -133,7 +133,7 @@ export async function runSchedule(schedule: SimulationSchedule) {
   setConnection(pair.sam, schedule.initialConnections.sam);
   for (const { deviceName, action, delayMs } of schedule.steps) {
     const device = pair[deviceName];
-    if (!device.isAlive()) await restartApp(device);
+    if (!device.isRunning()) await restartApp(device);
     runAction(device, action);
     void trackSaves(device);
     if (delayMs !== null) await advanceClock(delayMs);
@@ -141,7 +141,7 @@ export async function runSchedule(schedule: SimulationSchedule) {
 
   for (const device of devices) {
     removeFaults(device);
-    if (!device.isAlive()) await restartApp(device);
+    if (!device.isRunning()) await restartApp(device);
   }
   await advanceClock(RECOVERY_DURATION_MS);
 

@@ -54,7 +54,7 @@ export const ListHeader = memo(function ListHeader({
   const hasLostCredentials = useListState(selectHasLostCredentials);
   return (
     <View className="gap-3 pb-rowGap">
-      <TabHeader eyebrow={formatLongDate(today)} title={title} trailing={<OfflineIndicator />} />
+      <TabHeader overline={formatLongDate(today)} title={title} trailing={<OfflineIndicator />} />
       <MemberChips {...chipProps} />
       {isStorageFull && (
         <Notice

@@ -93,9 +93,9 @@ export function ListPrompt(): ReactElement {
           icon="notifications-none"
           title="Know what’s changed"
           message={`Get a notification when ${partnerName} adds, hands over or finishes a task.`}
-          action={{ label: 'Turn on notifications', onPress: notificationPrompt.accept }}
+          action={{ label: 'Turn on notifications', onPress: notificationPrompt.acceptPrompt }}
           dismissLabel="Not now"
-          onDismiss={notificationPrompt.decline}
+          onDismiss={notificationPrompt.declinePrompt}
         />
       )}
       {isPairedForADay && !notificationPrompt.isVisible && <SaveSuggestion />}

@@ -16,7 +16,7 @@ function selectUnlistedFailingTasks(state: ListState): Task[] {
     .filter((task) => !isReady(task, state.today));
 }
 
-/** Shows the tasks that cannot sync and have no row, because the failing change took them off. */
+/** Shows the tasks that cannot sync and have no row, because the failing change unlisted them. */
 export function UnlistedSyncFailures(): ReactElement[] {
   const tasks = useListState(useShallow(selectUnlistedFailingTasks));
   return tasks.map((task) => (

@@ -43,7 +43,7 @@ function NotesPreview({ notes }: { notes: string }): ReactElement {
   );
 }
 
-/** The face of a row. To the screen reader it is one element, whose actions replace the circle. */
+/** The content of a row. It is one screen reader element, whose actions replace the circle. */
 export function TaskCard(props: TaskCardProps): ReactElement {
   const { task, assignee, highlightColor, screenReaderActions, onComplete, ...touchableProps } =
     props;
