@@ -1,3 +1,4 @@
+import { TODAY } from '../../tests/support/factories';
 import {
   formatDayHeading,
   formatLongDate,
@@ -8,8 +9,6 @@ import {
   formatUpcomingDates,
   getDateTile,
 } from './dateLabel';
-
-const TODAY = '2027-01-13';
 
 test('formatLongDate puts the day before the month', () => {
   expect(formatLongDate(TODAY)).toBe('Wednesday 13 January');

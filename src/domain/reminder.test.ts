@@ -1,14 +1,17 @@
 import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
+import { LIST_ID, MEMBER_IDS, NOW_MS, TODAY } from '../../tests/support/factories';
 import { formatHour, getFirstReminderDate, getReminderTimesMs } from './reminder';
 import { DAY_MS } from './time';
 
-const MEMBER_IDS = { memberId: 'maya', partnerId: 'sam' };
-const TODAY = '2027-01-13';
 const IOS_PENDING_LIMIT = 64;
 
 function buildTasks(buildList: (builder: ListBuilder) => void) {
-  const nowMs = Date.parse(`${TODAY}T09:41Z`);
-  const builder = createListBuilder({ ...MEMBER_IDS, listId: 'list', nowMs, timeZone: 'UTC' });
+  const builder = createListBuilder({
+    ...MEMBER_IDS,
+    listId: LIST_ID,
+    nowMs: NOW_MS,
+    timeZone: 'UTC',
+  });
   buildList(builder);
   return builder.getRecords().tasks;
 }

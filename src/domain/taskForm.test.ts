@@ -1,5 +1,5 @@
-import { buildTask, MEMBER_IDS } from '../../tests/support/builtTask';
-import { TODAY } from '../../tests/support/factories';
+import { buildTask } from '../../tests/support/builtTask';
+import { MEMBER_IDS, TODAY } from '../../tests/support/factories';
 import { createWeekdayRule } from '../../tests/support/repeatRules';
 import type { RepeatForm } from './repeatForm';
 import type { Task } from './task';

@@ -1,7 +1,6 @@
+import { TODAY } from '../../tests/support/factories';
 import type { ActorRole } from './assignee';
 import { describeWeek, formatWeekTotal, summarizeWeek } from './weekSummary';
-
-const TODAY = '2027-01-13';
 
 function createCompletions(count: number, completedBy: ActorRole, completedDate = TODAY) {
   return Array.from({ length: count }, () => ({ completedBy, completedDate }));

@@ -1,11 +1,11 @@
 import { act, screen, within } from '@testing-library/react-native';
 
 import type { ListBuilder } from '../../dev/sampleData/listBuilder';
+import { LIST_ID } from '../../tests/support/factories';
 import { pressCircle } from '../../tests/support/listScreen';
 import {
   advanceTime,
   getTask,
-  LIST_ID,
   pressByRole,
   pressTab,
   renderApp,

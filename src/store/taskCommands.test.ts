@@ -1,11 +1,11 @@
 import { createTaskFields, NOW_MS, TODAY } from '../../tests/support/factories';
-import { createAfterDoneRule, createCalendarRule } from '../../tests/support/repeatRules';
+import { getOpenTitles } from '../../tests/support/openTitles';
+import { createAfterDoneRule, WEEKLY_RULE } from '../../tests/support/repeatRules';
 import { advanceClock, launchPair, type SyncDevice } from '../../tests/support/syncDevice';
 import type { TaskFields } from '../domain/operation';
 import { DAY_MS } from '../domain/time';
-import { selectOpenTasks } from './taskSelectors';
 
-const WEEKLY = { repeat: createCalendarRule(1, 'week') };
+const WEEKLY_FIELDS = { repeat: WEEKLY_RULE };
 
 async function launchWithTask(fields: Partial<TaskFields> = {}) {
   const pair = await launchPair();
@@ -14,16 +14,12 @@ async function launchWithTask(fields: Partial<TaskFields> = {}) {
   return { ...pair, taskId };
 }
 
-function getOpenTitles(device: SyncDevice) {
-  return selectOpenTasks(device.getState()).map((task) => task.title);
-}
-
 test('shows added tasks at once, in their given order', async () => {
   const { maya } = await launchPair();
 
   maya.commands.addTasks(['C', 'A', 'B'].map((title) => createTaskFields({ title })));
 
-  expect(getOpenTitles(maya)).toEqual(['C', 'A', 'B']);
+  expect(getOpenTitles(maya.client)).toEqual(['C', 'A', 'B']);
 });
 
 test('adds a task last although the partner’s clock is ahead', async () => {
@@ -34,12 +30,12 @@ test('adds a task last although the partner’s clock is ahead', async () => {
 
   maya.addTask({ title: 'Second' });
 
-  expect(getOpenTitles(maya)).toEqual(['First', 'Second']);
+  expect(getOpenTitles(maya.client)).toEqual(['First', 'Second']);
 });
 
 test.each([
   { name: 'one-off', fields: {}, occurrenceDate: null },
-  { name: 'recurring', fields: WEEKLY, occurrenceDate: TODAY },
+  { name: 'recurring', fields: WEEKLY_FIELDS, occurrenceDate: TODAY },
 ])('ignores a second tap on a $name task', async ({ fields, occurrenceDate }) => {
   const { maya, taskId } = await launchWithTask(fields);
   maya.commands.completeTask(taskId, occurrenceDate);
@@ -78,7 +74,7 @@ test.each<[string, (commands: SyncDevice['commands'], taskId: string) => unknown
     (commands, taskId) => commands.postponeTask(taskId, '2027-01-06', '2027-01-14'),
   ],
 ])('queues nothing for %s', async (_name, runCommand) => {
-  const { maya, taskId } = await launchWithTask(WEEKLY);
+  const { maya, taskId } = await launchWithTask(WEEKLY_FIELDS);
 
   expect(runCommand(maya.commands, taskId)).toBeNull();
   expect(maya.getState().queue).toEqual([]);
@@ -113,7 +109,7 @@ describe.each<[string, (device: SyncDevice, taskId: string) => ReturnType<SyncDe
   };
 
   async function launchWithPostponedTask() {
-    const pair = await launchWithTask({ ...WEEKLY, assignee: 'me', isAlternating: true });
+    const pair = await launchWithTask({ ...WEEKLY_FIELDS, assignee: 'me', isAlternating: true });
     pair.maya.postponeTask(pair.taskId, '2027-01-14');
     await advanceClock();
     return pair;
@@ -151,5 +147,5 @@ test('discards the queued operations of one task only', async () => {
 
   maya.commands.discardOperations(taskId);
 
-  expect(getOpenTitles(maya)).toEqual(['Original', 'Other']);
+  expect(getOpenTitles(maya.client)).toEqual(['Original', 'Other']);
 });

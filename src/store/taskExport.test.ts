@@ -1,14 +1,14 @@
 import Papa from 'papaparse';
 
 import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
+import { LIST_ID, MEMBER_ID, MEMBER_IDS, PARTNER_ID } from '../../tests/support/factories';
 import { DEFAULT_PROFILE } from '../domain/member';
 import { DAY_MS } from '../domain/time';
 import { createInitialListState } from './listState';
 import { EMPTY_SESSION } from './session';
 import { createExportFile } from './taskExport';
 
-const NOW_MS = Date.UTC(2027, 0, 13, 2, 5);
-const IDS = { listId: 'list', memberId: 'maya', partnerId: 'sam' };
+const EXPORT_TIME_MS = Date.UTC(2027, 0, 13, 2, 5);
 
 interface ExportOptions {
   displayName?: string;
@@ -19,23 +19,28 @@ interface ExportOptions {
 
 function exportList(buildList: (builder: ListBuilder) => void, options: ExportOptions = {}) {
   const { displayName = 'Maya', partnerName = 'Sam', timeZone = 'UTC' } = options;
-  const builder = createListBuilder({ ...IDS, nowMs: NOW_MS, timeZone });
+  const builder = createListBuilder({
+    ...MEMBER_IDS,
+    listId: LIST_ID,
+    nowMs: EXPORT_TIME_MS,
+    timeZone,
+  });
   buildList(builder);
   const { tasks, events } = builder.getRecords();
   const clock = {
-    getNowMs: () => NOW_MS,
+    getNowMs: () => EXPORT_TIME_MS,
     getTimeZone: () => timeZone,
     is24HourFormat: () => false,
   };
-  const member = { ...DEFAULT_PROFILE, accountId: null, listId: IDS.listId, joinedAt: 0 };
+  const member = { ...DEFAULT_PROFILE, accountId: null, listId: LIST_ID, joinedAt: 0 };
   return createExportFile({
     ...createInitialListState(clock),
     tasks: new Map(tasks.map((task) => [task.id, task])),
     pendingEvents: events,
     session: {
       ...EMPTY_SESSION,
-      member: { ...member, id: IDS.memberId, displayName },
-      partner: partnerName ? { ...member, id: IDS.partnerId, displayName: partnerName } : null,
+      member: { ...member, id: MEMBER_ID, displayName },
+      partner: partnerName ? { ...member, id: PARTNER_ID, displayName: partnerName } : null,
     },
   });
 }

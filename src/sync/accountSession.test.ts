@@ -1,10 +1,10 @@
 import {
   DEVICE_MEMBER_ID,
-  getOpenTitles,
   SAVED_MEMBER_ID,
   startAccountDevice,
 } from '../../tests/support/accountDevice';
 import { createPendingSignIn, EMAIL_ACCOUNT } from '../../tests/support/fakeAccountServices';
+import { getOpenTitles } from '../../tests/support/openTitles';
 import {
   continueOnNewList,
   deleteAccount,

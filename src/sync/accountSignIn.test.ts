@@ -1,10 +1,10 @@
 import {
   DEVICE_MEMBER_ID,
   expectPrompt,
-  getOpenTitles,
   SAVED_MEMBER_ID,
   startAccountDevice,
 } from '../../tests/support/accountDevice';
+import { getOpenTitles } from '../../tests/support/openTitles';
 import { ServerError } from '../domain/serverError';
 import { continueWithProvider, requestEmailCode, submitEmailCode } from './accountSignIn';
 

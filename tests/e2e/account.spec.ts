@@ -5,14 +5,14 @@ import {
   continueWithEmail,
   continueWithProvider,
   enterCode,
-  expectHeading,
   openAccount,
   removeCredentials,
   sendCode,
 } from '../support/accountPreview';
-import { getButton } from '../support/pairing';
 import {
   addTask,
+  expectHeading,
+  getButton,
   getTaskRow,
   readStoredQueue,
   test,

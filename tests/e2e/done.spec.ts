@@ -2,12 +2,20 @@ import { expect } from '@playwright/test';
 
 import { addSampleHistory } from '../../dev/sampleData/sampleList';
 import { DAY_MS } from '../../src/domain/time';
-import { getButton, pairDevices } from '../support/pairing';
-import { addTask, completeTask, getTaskRow, openTab, seedList, test } from '../support/preview';
+import { pairThroughInviteScreen } from '../support/pairing';
+import {
+  addTask,
+  completeTask,
+  getButton,
+  getTaskRow,
+  openTab,
+  seedList,
+  test,
+} from '../support/preview';
 
 test('Untick reopens a task that the partner completed', async ({ openDevice }) => {
   const [mayaPage, samPage] = await Promise.all([openDevice(), openDevice()]);
-  await pairDevices(mayaPage, samPage);
+  await pairThroughInviteScreen(mayaPage, samPage);
   await addTask(mayaPage, 'Buy milk');
   await completeTask(samPage, 'Buy milk');
   await expect(getTaskRow(samPage, 'Buy milk')).toBeHidden();

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { addSampleTasks } from '../../dev/sampleData/sampleList';
-import { pairDevices } from '../support/pairing';
+import { pairThroughInviteScreen } from '../support/pairing';
 import { addTask, getTaskRow, openTab, seedList, test } from '../support/preview';
 import { swipeRow } from '../support/swipe';
 
@@ -19,7 +19,7 @@ test('acceptance check 4: an Either task is credited to whoever completes it', a
   openDevice,
 }) => {
   const [firstPage, secondPage] = [await openDevice(), await openDevice()];
-  await pairDevices(firstPage, secondPage);
+  await pairThroughInviteScreen(firstPage, secondPage);
   await addTask(firstPage, 'Buy milk');
 
   await swipeRow(secondPage, 'Buy milk', 'right');
@@ -58,7 +58,7 @@ test('acceptance check 9: Undo restores a deleted task with the same id', async 
 
 test('the partner sees a claimed task move', async ({ openDevice }) => {
   const [firstPage, secondPage] = [await openDevice(), await openDevice()];
-  await pairDevices(firstPage, secondPage);
+  await pairThroughInviteScreen(firstPage, secondPage);
   await addTask(firstPage, 'Buy milk');
   await swipeRow(secondPage, 'Buy milk', 'left');
 
@@ -69,7 +69,7 @@ test('the partner sees a claimed task move', async ({ openDevice }) => {
 
 test('a pasted list reaches the partner as separate tasks', async ({ openDevice }) => {
   const [firstPage, secondPage] = [await openDevice(), await openDevice()];
-  await pairDevices(firstPage, secondPage);
+  await pairThroughInviteScreen(firstPage, secondPage);
   await firstPage.getByRole('textbox', { name: 'Add a task' }).focus();
   await firstPage.keyboard.insertText('• Buy milk\r\n\r\n2) Water plants every Sunday\n- [ ] Mop');
 

@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
 import { createOpenInvite } from '../support/membershipServer';
-import { createInviteCode, getButton, joinWithCode, pairDevices } from '../support/pairing';
+import { createInviteCode, joinWithCode, pairThroughInviteScreen } from '../support/pairing';
 import {
   addTask,
   completeTask,
+  getButton,
   getTaskRow,
   openTab,
   seedList,
@@ -29,7 +30,7 @@ async function shareInvite(page: Page) {
 async function leaveSharedList(openDevice: OpenDevice, buttonName: string) {
   const [maya, sam] = [await openDevice(), await openDevice()];
   await addTask(maya, 'Buy milk');
-  await pairDevices(maya, sam);
+  await pairThroughInviteScreen(maya, sam);
   await openTab(sam, 'Settings');
   await getButton(sam, 'Leave list').click();
   await getButton(sam, buttonName).click();
@@ -53,7 +54,7 @@ test('acceptance check 2: entering a code shows the shared list', async ({ openD
 });
 
 test('acceptance check 3: a third device is refused', async ({ openDevice }) => {
-  const code = await pairDevices(await openDevice(), await openDevice());
+  const code = await pairThroughInviteScreen(await openDevice(), await openDevice());
   const alex = await openDevice();
 
   await joinWithCode(alex, code, 'Alex');

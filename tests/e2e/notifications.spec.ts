@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { connectAdmin } from '../../dev/adminConnection';
-import { pairDevices } from '../support/pairing';
+import { pairThroughInviteScreen } from '../support/pairing';
 import {
   addTask,
   completeTask,
@@ -16,7 +16,7 @@ import { readPushRecords } from '../support/pushRecords';
 /** Pairs Maya with Sam, who then accepts the explanation on the List. */
 async function pairWithNotifications(openDevice: OpenDevice) {
   const [actorPage, recipientPage] = [await openDevice(), await openDevice()];
-  await pairDevices(actorPage, recipientPage);
+  await pairThroughInviteScreen(actorPage, recipientPage);
   await recipientPage.getByRole('button', { name: 'Turn on notifications' }).click();
   return { actorPage, recipientPage, token: await waitForPushToken(recipientPage) };
 }

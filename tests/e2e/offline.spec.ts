@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { AUTH_PORT, FIRESTORE_PORT, FUNCTIONS_PORT } from '../../dev/endpoints';
-import { pairDevices } from '../support/pairing';
+import { pairThroughInviteScreen } from '../support/pairing';
 import {
   addTask,
   completeTask,
@@ -42,7 +42,7 @@ test('acceptance check 8: changes made in airplane mode sync on reconnect', asyn
   openDevice,
 }) => {
   const [page, partnerPage] = [await openDevice(), await openDevice()];
-  await pairDevices(page, partnerPage);
+  await pairThroughInviteScreen(page, partnerPage);
   await finishTwoTasksOffline(page);
 
   await page.context().setOffline(false);
@@ -52,7 +52,7 @@ test('acceptance check 8: changes made in airplane mode sync on reconnect', asyn
 
 test('acceptance check 8: offline changes survive a restart', async ({ openDevice }) => {
   const [page, partnerPage] = [await openDevice(), await openDevice()];
-  await pairDevices(page, partnerPage);
+  await pairThroughInviteScreen(page, partnerPage);
   await finishTwoTasksOffline(page);
   await restartWithoutServer(page);
   await expect(page.getByText('Offline · 4 to sync')).toBeVisible();

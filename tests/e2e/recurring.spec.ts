@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time';
-import { getButton, pairDevices } from '../support/pairing';
+import { pairThroughInviteScreen } from '../support/pairing';
 import {
   addTask,
   completeTask,
+  getButton,
   getTaskRow,
   openTab,
   readStoredQueue,
@@ -17,7 +18,7 @@ async function openPairedDevices(openDevice: OpenDevice) {
   const preferences = { hasAnsweredNotificationPrompt: true, hasDismissedSaveSuggestion: true };
   const mayaPage = await openDevice({ preferences });
   const samPage = await openDevice({ preferences });
-  await pairDevices(mayaPage, samPage);
+  await pairThroughInviteScreen(mayaPage, samPage);
   await addTask(mayaPage, 'Mop every 3 days');
   await expect(getTaskRow(samPage, 'Mop')).toBeVisible();
   return { mayaPage, samPage };

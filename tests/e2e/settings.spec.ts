@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import { getButton, pairDevices } from '../support/pairing';
-import { addTask, openTab, test } from '../support/preview';
+import { pairThroughInviteScreen } from '../support/pairing';
+import { addTask, getButton, openTab, test } from '../support/preview';
 
 /** Collects each color that the page's first heading has, from the start of the next launch. */
 async function recordHeadingColors(page: Page) {
@@ -20,7 +20,7 @@ async function recordHeadingColors(page: Page) {
 
 test('a new display name reaches the partner live', async ({ openDevice }) => {
   const [mayaPage, samPage] = await Promise.all([openDevice(), openDevice()]);
-  await pairDevices(mayaPage, samPage);
+  await pairThroughInviteScreen(mayaPage, samPage);
   await openTab(samPage, 'Settings');
   await openTab(mayaPage, 'Settings');
 

@@ -10,13 +10,19 @@ import {
   continueWithEmail,
   continueWithProvider,
   enterCode,
-  expectHeading,
   openAccount,
   removeCredentials,
   sendCode,
 } from '../support/accountPreview';
-import { getButton } from '../support/pairing';
-import { addTask, openTab, seedList, test, waitForMember } from '../support/preview';
+import {
+  addTask,
+  expectHeading,
+  getButton,
+  openTab,
+  seedList,
+  test,
+  waitForMember,
+} from '../support/preview';
 import { captureOtherWidths, captureState, LONGEST_NAMES, SCREENSHOT_DEVICE } from './capture';
 
 async function captureHeading(page: Page, heading: string, name: string) {

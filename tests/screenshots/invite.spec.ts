@@ -2,8 +2,15 @@ import { expect, type Page } from '@playwright/test';
 
 import { INVITE_LIFETIME_MS } from '../../src/domain/inviteCode';
 import { createPair, createServerMember } from '../support/membershipServer';
-import { getButton, openInviteScreen, readInviteCode, submitCode } from '../support/pairing';
-import { openTab, seedList, test, type OpenDevice, type SeedOptions } from '../support/preview';
+import { openInviteScreen, readInviteCode, submitCode } from '../support/pairing';
+import {
+  getButton,
+  openTab,
+  seedList,
+  test,
+  type OpenDevice,
+  type SeedOptions,
+} from '../support/preview';
 import { captureOtherWidths, captureState, LONGEST_NAMES, SCREENSHOT_DEVICE } from './capture';
 
 /** The device keeps the real time, because the server's clock sets a code's expiry. */

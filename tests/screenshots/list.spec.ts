@@ -31,7 +31,7 @@ async function openSampleList(openDevice: OpenDevice, preferences = {}) {
   return { page, ...ids };
 }
 
-async function captureWithText(page: Page, text: string, name: string) {
+async function captureAfterHighlights(page: Page, text: string, name: string) {
   await expect(page.getByText(text).first()).toBeVisible();
   await expect(page.getByTestId(/^highlight/)).toHaveCount(0);
   await captureState(page, name);
@@ -41,55 +41,55 @@ for (const [themeIndex, { name }] of THEMES.entries()) {
   test(`the ${name} theme`, async ({ openDevice }) => {
     const colors = { myColorIndex: themeIndex, partnerColorIndex: themeIndex + 1 };
     const { page } = await openSampleList(openDevice, { themeIndex, ...colors });
-    await captureWithText(page, 'Buy milk', `list-${name.toLowerCase()}`);
+    await captureAfterHighlights(page, 'Buy milk', `list-${name.toLowerCase()}`);
   });
 }
 
 test('a solo list, until a partner joins', async ({ openDevice }) => {
   const page = await openDevice({ ...SCREENSHOT_DEVICE, preferences: {} });
-  await captureWithText(page, 'No tasks yet.', 'list-first-run');
+  await captureAfterHighlights(page, 'No tasks yet.', 'list-first-run');
   await captureOtherWidths(page, 'list-first-run');
   const { listId } = await seedList(page, { partnerName: null, buildList: addSampleTasks });
-  await captureWithText(page, 'Buy milk', 'list-solo');
+  await captureAfterHighlights(page, 'Buy milk', 'list-solo');
   await writeMember(connectAdmin().firestore, { listId, displayName: 'Sam' });
-  await captureWithText(page, 'You’re sharing with Sam', 'list-partner-joined');
+  await captureAfterHighlights(page, 'You’re sharing with Sam', 'list-partner-joined');
 });
 
 test('empty states of a paired list', async ({ openDevice }) => {
   const page = await openDevice(SCREENSHOT_DEVICE);
   await seedList(page);
-  await captureWithText(page, 'No tasks yet.', 'list-paired-empty');
+  await captureAfterHighlights(page, 'No tasks yet.', 'list-paired-empty');
   await addTask(page, 'Buy milk');
   await completeTask(page, 'Buy milk');
-  await captureWithText(page, 'All done.', 'list-all-done');
+  await captureAfterHighlights(page, 'All done.', 'list-all-done');
   await page.getByRole('switch', { name: 'Maya' }).click();
   await page.getByRole('textbox').fill('Mow the lawn');
   await page.getByRole('radio', { name: 'Sam' }).click();
   await addTask(page, 'Mow the lawn');
-  await captureWithText(page, 'Nothing for you.', 'list-filter-no-match');
+  await captureAfterHighlights(page, 'Nothing for you.', 'list-filter-no-match');
 });
 
 test('swipes', async ({ openDevice }) => {
   const { page } = await openSampleList(openDevice);
   await dragRow(page, 'Book the boiler service', 132);
-  await captureWithText(page, 'Done', 'list-swipe-right');
+  await captureAfterHighlights(page, 'Done', 'list-swipe-right');
   await page.mouse.up();
   await expect(getTaskRow(page, 'Book the boiler service')).toBeHidden();
   await swipeRow(page, 'Return the parcel', 'left');
-  await captureWithText(page, 'Them', 'list-swipe-left');
+  await captureAfterHighlights(page, 'Them', 'list-swipe-left');
 });
 
 test('the add field', async ({ openDevice }) => {
   const { page } = await openSampleList(openDevice);
   const addField = page.getByRole('textbox', { name: 'Add a task' });
   await addField.fill('Clean oven 2 weeks after done');
-  await captureWithText(page, 'Tap to keep as text', 'list-typing');
+  await captureAfterHighlights(page, 'Tap to keep as text', 'list-typing');
   await addField.fill(`${LONGEST_TITLE} and the leak`);
-  await captureWithText(page, 'up to 200 characters', 'list-title-too-long');
+  await captureAfterHighlights(page, 'up to 200 characters', 'list-title-too-long');
   await addField.fill(
     '- Eggs\n- Bread\n- Mop floors every Saturday\n- Soap\n- Rice\n- Tea\n- Foil',
   );
-  await captureWithText(page, 'Add 7 tasks?', 'list-paste');
+  await captureAfterHighlights(page, 'Add 7 tasks?', 'list-paste');
 });
 
 test('filtered while offline', async ({ openDevice }) => {
@@ -97,7 +97,7 @@ test('filtered while offline', async ({ openDevice }) => {
   await page.context().setOffline(true);
   await completeTask(page, 'Return the parcel');
   await page.getByRole('switch', { name: 'Maya' }).click();
-  await captureWithText(page, 'Offline · 1 to sync', 'list-offline');
+  await captureAfterHighlights(page, 'Offline · 1 to sync', 'list-offline');
 });
 
 test('a row that cannot sync', async ({ openDevice }) => {
@@ -107,13 +107,13 @@ test('a row that cannot sync', async ({ openDevice }) => {
   await swipeRow(page, 'Return the parcel', 'left');
   await page.getByRole('button', { name: 'Assign to me' }).click();
   page.removeAllListeners('console');
-  await captureWithText(page, 'Can’t sync', 'list-cannot-sync');
+  await captureAfterHighlights(page, 'Can’t sync', 'list-cannot-sync');
 });
 
 test('the partner left', async ({ openDevice }) => {
   const { page, partnerId } = await openSampleList(openDevice);
   await connectAdmin().firestore.doc(`members/${partnerId}`).delete();
-  await captureWithText(page, 'Sam left the list', 'list-partner-left');
+  await captureAfterHighlights(page, 'Sam left the list', 'list-partner-left');
 });
 
 test('the first load after joining', async ({ openDevice }) => {
@@ -137,14 +137,14 @@ test('storage failures', async ({ openDevice }) => {
     };
   });
   await completeTask(page, 'Book the boiler service');
-  await captureWithText(page, 'storage is full', 'launch-storage-full');
+  await captureAfterHighlights(page, 'storage is full', 'launch-storage-full');
   await page.addInitScript(() => {
     Storage.prototype.key = () => {
       throw new Error('The storage is unreadable');
     };
   });
   await page.reload();
-  await captureWithText(page, 'Something went wrong', 'launch-crash');
+  await captureAfterHighlights(page, 'Something went wrong', 'launch-crash');
 });
 
 test('the longest text', async ({ openDevice }) => {

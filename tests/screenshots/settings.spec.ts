@@ -3,8 +3,14 @@ import { expect, type Page } from '@playwright/test';
 import { THEMES } from '../../src/theme/palettes';
 import { createAddress } from '../support/accountEmail';
 import { continueWithProvider } from '../support/accountPreview';
-import { getButton } from '../support/pairing';
-import { openTab, seedList, test, type OpenDevice, type SeedOptions } from '../support/preview';
+import {
+  getButton,
+  openTab,
+  seedList,
+  test,
+  type OpenDevice,
+  type SeedOptions,
+} from '../support/preview';
 import { captureOtherWidths, captureState, LONGEST_NAMES, SCREENSHOT_DEVICE } from './capture';
 
 async function openSettings(openDevice: OpenDevice, options?: SeedOptions) {

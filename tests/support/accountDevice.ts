@@ -1,7 +1,6 @@
 import type { Account } from '../../src/domain/account';
-import { selectOpenTasks } from '../../src/store/taskSelectors';
 import type { SignInPrompt, SignInResult } from '../../src/sync/accountSignIn';
-import { createClient, type Client } from '../../src/sync/client';
+import { createClient } from '../../src/sync/client';
 import { createTaskFields } from './factories';
 import { createFakeAccountServices, createPendingSignIn } from './fakeAccountServices';
 import { createFakeDevice } from './fakeDevice';
@@ -10,10 +9,6 @@ import { createFakeServer } from './fakeServer';
 
 export const DEVICE_MEMBER_ID = 'device';
 export const SAVED_MEMBER_ID = 'saved';
-
-export function getOpenTitles(client: Client) {
-  return selectOpenTasks(client.listStore.getState()).map((task) => task.title);
-}
 
 /** Returns `result`, or throws unless it is a prompt of `kind`. */
 export function expectPrompt<Kind extends SignInPrompt['kind']>(result: SignInResult, kind: Kind) {

@@ -1,12 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { fetchEmailCode, resetRecipientLimits } from './accountEmail';
-import { getButton } from './pairing';
-import { openTab } from './preview';
-
-export async function expectHeading(page: Page, name: string) {
-  await expect(page.getByRole('heading', { name })).toBeVisible();
-}
+import { expectHeading, getButton, openTab } from './preview';
 
 export async function openAccount(page: Page) {
   await openTab(page, 'Settings');

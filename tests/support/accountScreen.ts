@@ -1,12 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Account } from '../../src/domain/account';
-import { advanceTime, MEMBER_ID, pressByRole, pressTab, renderApp } from './renderApp';
+import { MEMBER_ID } from './factories';
+import { advanceTime, pressByRole, pressTab, renderApp, type RenderOptions } from './renderApp';
 
-type RenderOptions = Parameters<typeof renderApp>[0] & { account?: Account };
+type AccountOptions = RenderOptions & { account?: Account };
 
 /** Launches the app and opens Account from Settings. */
-export async function renderAccount({ account, ...options }: RenderOptions = {}) {
+export async function renderAccount({ account, ...options }: AccountOptions = {}) {
   const app = await renderApp(options);
   if (account) act(() => app.device.user.setValue({ id: MEMBER_ID, account }));
   await pressTab('Settings');

@@ -1,7 +1,5 @@
 import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
-import { LIST_ID, MEMBER_ID, NOW_MS, PARTNER_ID } from './factories';
-
-export const MEMBER_IDS = { memberId: MEMBER_ID, partnerId: PARTNER_ID };
+import { LIST_ID, MEMBER_IDS, NOW_MS } from './factories';
 
 /** Returns the task that adding `text` at `NOW_MS` creates, after `completionCount` completions. */
 export function buildTask(

@@ -21,6 +21,7 @@ export const TODAY = '2027-01-13';
 export const LIST_ID = 'list';
 export const MEMBER_ID = 'maya';
 export const PARTNER_ID = 'sam';
+export const MEMBER_IDS = { memberId: MEMBER_ID, partnerId: PARTNER_ID };
 export const TASK_ID = 'task';
 
 export function createTaskFields(overrides: Partial<TaskFields> = {}): TaskFields {
@@ -59,8 +60,7 @@ export function createOperation<Kind extends Operation['kind']>(
 export function createOperationContext(
   overrides: Partial<OperationContext> = {},
 ): OperationContext {
-  const memberIds = { memberId: MEMBER_ID, partnerId: PARTNER_ID };
-  return { ...memberIds, listId: LIST_ID, completionEvent: null, ...overrides };
+  return { ...MEMBER_IDS, listId: LIST_ID, completionEvent: null, ...overrides };
 }
 
 function applyAdd(repeat: RepeatRule | null) {

@@ -1,9 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { mockMembershipApi } from './fakeMembershipApi';
-import { advanceTime, pressByRole, renderApp } from './renderApp';
-
-type RenderOptions = NonNullable<Parameters<typeof renderApp>[0]>;
+import { advanceTime, pressByRole, renderApp, type RenderOptions } from './renderApp';
 
 /** Launches the app with mocked membership calls, on a solo list unless `options` names a partner. */
 export async function renderMembershipApp(options: RenderOptions = {}) {

@@ -1,10 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-const CODE_LABEL_PREFIX = 'Your code: ';
+import { getButton } from './preview';
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+const CODE_LABEL_PREFIX = 'Your code: ';
 
 export async function enterName(page: Page, name: string) {
   await page.getByRole('textbox', { name: 'Your name' }).fill(name);
@@ -44,7 +42,7 @@ export async function joinWithCode(page: Page, text: string, name = 'Sam') {
  * Pairs two fresh installs as Maya and Sam, and leaves both on the List. Sam must have no tasks.
  * Returns the used code.
  */
-export async function pairDevices(firstPage: Page, secondPage: Page) {
+export async function pairThroughInviteScreen(firstPage: Page, secondPage: Page) {
   const code = await createInviteCode(firstPage);
   await joinWithCode(secondPage, code);
   await getButton(firstPage, 'Go to the list').click();

@@ -93,6 +93,14 @@ export async function seedList(page: Page, options: SeedOptions = {}) {
   return ids;
 }
 
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function expectHeading(page: Page, name: string) {
+  await expect(page.getByRole('heading', { name })).toBeVisible();
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }

@@ -10,8 +10,6 @@ import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import { createFakeServer, type FakeServer } from './fakeServer';
 import { createFakeServices } from './fakeServices';
 
-export { LIST_ID, MEMBER_ID, NOW_MS, PARTNER_ID };
-
 // Importing this module installs fake timers for each test of the file.
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 afterEach(() => jest.clearAllTimers());
@@ -22,7 +20,7 @@ interface TestEnvironment {
   services: ReturnType<typeof createFakeServices>;
 }
 
-interface RenderOptions {
+export interface RenderOptions {
   displayName?: string;
   /** Null for a solo list. */
   partnerName?: string | null;
@@ -91,4 +89,12 @@ export async function renderApp(options: RenderOptions = {}) {
   }
 
   return { ...dependencies, server, device, services, partnerClient, getAnnouncement };
+}
+
+/** Launches the app and opens the tab `name`. */
+export async function renderTab(name: string, options?: RenderOptions) {
+  const app = await renderApp(options);
+  await pressTab(name);
+  await advanceTime();
+  return app;
 }

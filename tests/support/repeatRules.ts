@@ -19,6 +19,8 @@ export function createAfterDoneRule(interval: number, unit: RepeatUnit): RepeatR
   return { mode: 'afterDone', unit, interval, weekdays: null };
 }
 
+export const WEEKLY_RULE = createCalendarRule(1, 'week');
+
 const unitArbitrary = fc.constantFrom(...repeatUnitSchema.options);
 // Biased toward the intervals that have their own wording.
 const intervalArbitrary = fc.oneof(

@@ -6,13 +6,12 @@ import { createFeedbackStore } from '../../src/store/feedbackStore';
 import { createClient } from '../../src/sync/client';
 import { createNotificationController } from '../../src/sync/notificationController';
 import { registerWidget } from '../../src/widget/registerWidget';
+import { LIST_ID, MEMBER_ID, MEMBER_IDS, NOW_MS, PARTNER_ID } from './factories';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import { createFakeServer } from './fakeServer';
 import { createFakeServices } from './fakeServices';
 
-const IDS = { listId: 'list', memberId: 'maya', partnerId: 'sam' };
-
-beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2027, 0, 13, 9, 41) }));
+beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 afterEach(() => jest.clearAllTimers());
 
 function addTaskForEachAssignee(builder: ListBuilder) {
@@ -38,21 +37,26 @@ export async function createWidgetDevice({
   hasPartner = true,
 } = {}) {
   const server = createFakeServer();
-  server.writeMember(IDS.memberId, { listId: IDS.listId, displayName: 'Maya' });
-  if (hasPartner) server.writeMember(IDS.partnerId, { listId: IDS.listId, displayName: 'Sam' });
-  const builder = createListBuilder({ ...IDS, nowMs: Date.now(), timeZone: 'UTC' });
+  server.writeMember(MEMBER_ID, { listId: LIST_ID, displayName: 'Maya' });
+  if (hasPartner) server.writeMember(PARTNER_ID, { listId: LIST_ID, displayName: 'Sam' });
+  const builder = createListBuilder({
+    ...MEMBER_IDS,
+    listId: LIST_ID,
+    nowMs: Date.now(),
+    timeZone: 'UTC',
+  });
   buildList(builder);
   server.writeRecords(builder.getRecords());
 
-  const device = createFakeDevice(server, IDS.memberId);
-  const partnerClient = createClient(createFakeDevice(server, IDS.partnerId).services);
+  const device = createFakeDevice(server, MEMBER_ID);
+  const partnerClient = createClient(createFakeDevice(server, PARTNER_ID).services);
   await partnerClient.start();
   const firstClient = createClient(device.services);
   if (hasLaunched) await firstClient.start();
   await jest.advanceTimersByTimeAsync(0);
   firstClient.stop();
 
-  const { tasks, events } = server.getList(IDS.listId);
+  const { tasks, events } = server.getList(LIST_ID);
   return {
     ...startHeadlessProcess(device),
     server,

@@ -1,8 +1,7 @@
 import { createOperation, createTask, NOW_MS, TODAY } from '../../../tests/support/factories';
 import { applyOperations, attributeToPartner } from '../../../tests/support/reducer';
-import { createAfterDoneRule, createCalendarRule } from '../../../tests/support/repeatRules';
+import { createAfterDoneRule, WEEKLY_RULE } from '../../../tests/support/repeatRules';
 
-const WEEKLY_RULE = createCalendarRule(1, 'week');
 const weeklyTask = createTask({ repeat: WEEKLY_RULE });
 const completion = createOperation('complete');
 const occurrenceCompletion = createOperation('complete', { occurrenceDate: TODAY });

@@ -2,12 +2,11 @@ import { createOperation, createTask, NOW_MS, TODAY } from '../../../tests/suppo
 import { applyOperations } from '../../../tests/support/reducer';
 import {
   createAfterDoneRule,
-  createCalendarRule,
   createWeekdayRule,
+  WEEKLY_RULE,
 } from '../../../tests/support/repeatRules';
 import type { TaskFields } from '../operation';
 
-const WEEKLY_RULE = createCalendarRule(1, 'week');
 const FRIDAY_RULE = createWeekdayRule([5]);
 const { task: upcomingTask } = applyOperations(
   createTask({ repeat: WEEKLY_RULE, isAlternating: true }),

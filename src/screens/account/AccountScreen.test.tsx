@@ -6,8 +6,9 @@ import {
   renderAccount,
   submitAddress,
 } from '../../../tests/support/accountScreen';
+import { MEMBER_ID } from '../../../tests/support/factories';
 import { createPendingSignIn, EMAIL_ACCOUNT } from '../../../tests/support/fakeAccountServices';
-import { getTask, MEMBER_ID, pressByRole } from '../../../tests/support/renderApp';
+import { getTask, pressByRole } from '../../../tests/support/renderApp';
 import { TAB_ROLE } from '../../components/TabBar';
 
 const WITH_TASK: Parameters<typeof renderAccount>[0] = {

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { ListBuilder } from '../../../dev/sampleData/listBuilder';
+import { PARTNER_ID } from '../../../tests/support/factories';
 import { finishRowAnimations } from '../../../tests/support/listScreen';
-import { getTask, PARTNER_ID } from '../../../tests/support/renderApp';
-import { renderTab } from '../../../tests/support/renderTab';
+import { getTask, renderTab } from '../../../tests/support/renderApp';
 import { DAY_MS, HOUR_MS } from '../../domain/time';
 
 function addCompletions(builder: ListBuilder) {

@@ -1,16 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { LIST_ID, MEMBER_ID, NOW_MS, PARTNER_ID } from '../../../tests/support/factories';
 import { createRefusal, OWN_CODE } from '../../../tests/support/fakeMembershipApi';
 import { renderInviteScreen, renderMembershipApp } from '../../../tests/support/inviteScreen';
-import {
-  advanceTime,
-  LIST_ID,
-  MEMBER_ID,
-  NOW_MS,
-  PARTNER_ID,
-  pressByRole,
-  pressTab,
-} from '../../../tests/support/renderApp';
+import { advanceTime, pressByRole, pressTab } from '../../../tests/support/renderApp';
 import { DEFAULT_DISPLAY_NAME } from '../../domain/member';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../domain/time';
 import { COPIED_DURATION_MS } from './ShareButtons';

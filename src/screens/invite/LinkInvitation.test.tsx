@@ -2,13 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 
+import { MEMBER_ID } from '../../../tests/support/factories';
 import {
   createRefusal,
   INVITER_CODE,
   INVITER_LIST_ID,
 } from '../../../tests/support/fakeMembershipApi';
 import { renderInviteScreen, renderMembershipApp } from '../../../tests/support/inviteScreen';
-import { advanceTime, MEMBER_ID, pressByRole } from '../../../tests/support/renderApp';
+import { advanceTime, pressByRole } from '../../../tests/support/renderApp';
 import { DEFAULT_DISPLAY_NAME } from '../../domain/member';
 
 jest.mock('expo-linking', () => ({

@@ -12,7 +12,7 @@ import {
 import { DAY_MS, SECOND_MS } from '../../domain/time';
 import * as descriptions from '../shared/describeTask';
 
-const DOUBLE_TAP_INTERVAL_MS = 250;
+const SECOND_TAP_DELAY_MS = 250;
 
 async function renderRecurring(buildList: (builder: ListBuilder) => void = addSampleTasks) {
   const app = await renderApp({ buildList });
@@ -24,13 +24,13 @@ function getRow(title: string) {
   return screen.getByRole('button', { name: new RegExp(`^${title}, assigned to`) });
 }
 
-async function runRowAction(title: string, actionName: string) {
+async function runActionByName(title: string, actionName: string) {
   fireEvent(getRow(title), 'accessibilityAction', { nativeEvent: { actionName } });
   await advanceTime(SECOND_MS);
 }
 
 /** The List stays mounted behind this tab with circles of its own, which come first. */
-function pressCircle(title: string) {
+function pressRecurringCircle(title: string) {
   fireEvent.press(screen.getAllByLabelText(`Complete ${title}`, { hidden: true }).at(-1)!);
 }
 
@@ -56,24 +56,24 @@ test('reads the rows in the order of their due dates', async () => {
 
 test('moves a ticked row to Coming up', async () => {
   await renderRecurring();
-  pressCircle('Change sheets');
+  pressRecurringCircle('Change sheets');
   await advanceTime(SECOND_MS);
   expect(getRow('Change sheets')).toHaveAccessibleName(/due on 27 Jan. Last done by you, today$/);
 });
 
 test('completes one occurrence for a double tap', async () => {
   const { client } = await renderRecurring();
-  pressCircle('Water plants');
-  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
-  pressCircle('Water plants');
+  pressRecurringCircle('Water plants');
+  await advanceTime(SECOND_TAP_DELAY_MS);
+  pressRecurringCircle('Water plants');
   await advanceTime();
   expect(getTask(client, 'Water plants').nextDueAt).toBe('2027-01-17');
 });
 
 test('keeps a ticked row in Ready for the length of a double tap', async () => {
   await renderRecurring();
-  pressCircle('Water plants');
-  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  pressRecurringCircle('Water plants');
+  await advanceTime(SECOND_TAP_DELAY_MS);
   expect(getRow('Water plants')).toHaveAccessibleName(/, ready\./);
 });
 
@@ -105,13 +105,13 @@ test('exposes the row actions to the screen reader', async () => {
 
 test('announces a postponement by the screen reader', async () => {
   const { getAnnouncement } = await renderRecurring();
-  await runRowAction('Water plants', 'tomorrow');
+  await runActionByName('Water plants', 'tomorrow');
   expect(getAnnouncement()).toBe('You postponed “Water plants”. Back tomorrow. Undo is available');
 });
 
 test.each(['skip', 'delete'])('moves the screen reader focus after "%s"', async (actionName) => {
   const { services } = await renderRecurring();
-  await runRowAction('Water plants', actionName);
+  await runActionByName('Water plants', actionName);
   await advanceTime(SECOND_MS);
   expect(services.screenReader.moveFocus).toHaveBeenCalledTimes(1);
 });

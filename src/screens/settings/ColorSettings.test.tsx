@@ -1,7 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { pressByRole } from '../../../tests/support/renderApp';
-import { renderTab } from '../../../tests/support/renderTab';
+import { pressByRole, renderTab } from '../../../tests/support/renderApp';
 
 function getSelectedLabels() {
   return screen

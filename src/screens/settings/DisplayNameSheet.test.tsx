@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressByRole } from '../../../tests/support/renderApp';
-import { renderTab } from '../../../tests/support/renderTab';
+import { advanceTime, pressByRole, renderTab } from '../../../tests/support/renderApp';
 
 function getNameField() {
   return screen.getByLabelText('Your name');

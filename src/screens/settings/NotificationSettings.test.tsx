@@ -1,12 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  MEMBER_ID,
-  pressByRole,
-  pressTab,
-  renderApp,
-} from '../../../tests/support/renderApp';
+import { MEMBER_ID } from '../../../tests/support/factories';
+import { advanceTime, pressByRole, pressTab, renderApp } from '../../../tests/support/renderApp';
 import type { PermissionState } from '../../services/notifications';
 import { getProfile } from '../../store/session';
 import { createClient } from '../../sync/client';

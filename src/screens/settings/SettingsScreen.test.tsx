@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, MEMBER_ID, pressByRole } from '../../../tests/support/renderApp';
-import { renderTab } from '../../../tests/support/renderTab';
+import { MEMBER_ID } from '../../../tests/support/factories';
+import { advanceTime, pressByRole, renderTab } from '../../../tests/support/renderApp';
 import type { SignInMethod } from '../../domain/account';
 import { AccountScreen } from '../account/AccountScreen';
 import { InviteScreen } from '../invite/InviteScreen';

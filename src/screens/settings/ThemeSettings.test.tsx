@@ -4,8 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 
 import { App, createAppDependencies } from '../../../App';
-import { advanceTime, pressByRole, pressTab } from '../../../tests/support/renderApp';
-import { renderTab } from '../../../tests/support/renderTab';
+import { advanceTime, pressByRole, pressTab, renderTab } from '../../../tests/support/renderApp';
 import { THEMES } from '../../theme/palettes';
 
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { PARTNER_ID } from '../../../tests/support/factories';
 import { renderMembershipApp } from '../../../tests/support/inviteScreen';
-import { advanceTime, PARTNER_ID, pressByRole, pressTab } from '../../../tests/support/renderApp';
+import { advanceTime, pressByRole, pressTab } from '../../../tests/support/renderApp';
 
 const SHEET_HEADING = { name: 'Leave this list?' };
 

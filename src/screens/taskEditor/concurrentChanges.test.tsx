@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, PARTNER_ID, pressByRole } from '../../../tests/support/renderApp';
+import { PARTNER_ID } from '../../../tests/support/factories';
+import { advanceTime, pressByRole } from '../../../tests/support/renderApp';
 import { isEditorOpen, renderEditor, typeInto } from '../../../tests/support/taskEditor';
 import type { Task } from '../../domain/task';
 import { DAY_MS } from '../../domain/time';

@@ -1,15 +1,15 @@
 import { OUTAGES, RECONNECT_ORDERS, startConflict } from '../../../tests/support/conflict';
-import { createAfterDoneRule, createCalendarRule } from '../../../tests/support/repeatRules';
+import { createAfterDoneRule, WEEKLY_RULE } from '../../../tests/support/repeatRules';
 import { advanceClock } from '../../../tests/support/syncDevice';
 import { DAY_MS } from '../../domain/time';
 
 /** Due on 13, 20 and 27 January. */
-const WEEKLY = { repeat: createCalendarRule(1, 'week') };
-const ALTERNATING = { ...WEEKLY, assignee: 'me', isAlternating: true } as const;
+const WEEKLY_FIELDS = { repeat: WEEKLY_RULE };
+const ALTERNATING = { ...WEEKLY_FIELDS, assignee: 'me', isAlternating: true } as const;
 
 describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (scenario) => {
   test('advances a calendar task once when both complete it', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => maya.completeTask(taskId),
@@ -40,7 +40,7 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
   });
 
   test('advances once when the partner undoes a completion of the same occurrence', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => maya.commands.undoOperation(maya.completeTask(taskId)),
@@ -58,7 +58,7 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
 
     await conflict.runThenReconnect(
       () => maya.completeTask(taskId),
-      () => sam.commands.editTask(taskId, { repeat: WEEKLY.repeat }),
+      () => sam.commands.editTask(taskId, { repeat: WEEKLY_FIELDS.repeat }),
       () => sam.completeTask(taskId),
     );
 
@@ -142,7 +142,7 @@ describe.each(OUTAGES)('with maya online, and sam back after $outage', (scenario
   });
 
   test('drops a completion once the next occurrence is completed too', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
     await conflict.setOnline(maya, true);
 
     await conflict.runThenReconnect(

@@ -1,12 +1,12 @@
 import { RECONNECT_ORDERS, startConflict } from '../../../tests/support/conflict';
-import { createCalendarRule } from '../../../tests/support/repeatRules';
+import { WEEKLY_RULE } from '../../../tests/support/repeatRules';
 
 /** Due on 13, 20 and 27 January. */
-const WEEKLY = { repeat: createCalendarRule(1, 'week') };
+const WEEKLY_FIELDS = { repeat: WEEKLY_RULE };
 
 describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (scenario) => {
   test('counts a completion after the partner’s skip', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => maya.skipTask(taskId),
@@ -20,7 +20,7 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
   });
 
   test('counts a completion before the partner’s skip', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => sam.completeTask(taskId),
@@ -34,7 +34,7 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
   });
 
   test('counts a completion after the partner’s postponement', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => maya.postponeTask(taskId, '2027-01-16'),
@@ -48,7 +48,7 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
   });
 
   test('counts a completion before the partner’s postponement', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => sam.completeTask(taskId),
@@ -62,7 +62,7 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
   });
 
   test('advances once when both skip', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => maya.skipTask(taskId),
@@ -73,7 +73,7 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
   });
 
   test('skips an occurrence that the partner postpones', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => maya.skipTask(taskId),
@@ -84,7 +84,7 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
   });
 
   test('keeps the later of two postponements', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => maya.postponeTask(taskId, '2027-01-16'),
@@ -95,7 +95,7 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
   });
 
   test('keeps a completion when the partner undoes a skip', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => maya.commands.undoOperation(maya.skipTask(taskId)),
@@ -106,7 +106,7 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
   });
 
   test('keeps a completion when the partner undoes a postponement', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => maya.commands.undoOperation(maya.postponeTask(taskId, '2027-01-16')),
@@ -120,7 +120,7 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
   });
 
   test('keeps a skip when the partner undoes a completion', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => maya.skipTask(taskId),
@@ -131,7 +131,7 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
   });
 
   test('keeps a postponement when the partner undoes a completion', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => maya.postponeTask(taskId, '2027-01-16'),
@@ -142,7 +142,7 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
   });
 
   test('keeps the skip of the occurrence after the completed one', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => maya.skipTask(taskId),
@@ -154,7 +154,7 @@ describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (sc
   });
 
   test('keeps the postponement of the occurrence after the completed one', async () => {
-    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY);
+    const { maya, sam, taskId, ...conflict } = await startConflict(scenario, WEEKLY_FIELDS);
 
     await conflict.runThenReconnect(
       () => maya.skipTask(taskId),

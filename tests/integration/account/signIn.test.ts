@@ -8,10 +8,11 @@ import type { SignInMethod } from '../../../src/domain/account';
 import { DEFAULT_PROFILE } from '../../../src/domain/member';
 import { selectHasLostCredentials } from '../../../src/store/syncSelectors';
 import { deleteAccount } from '../../../src/sync/accountSession';
-import { expectPrompt, getOpenTitles } from '../../support/accountDevice';
+import { expectPrompt } from '../../support/accountDevice';
 import { createAddress } from '../../support/accountEmail';
 import { createAccountClient, startAccountClient } from '../../support/emulatorAccount';
 import { startPairedClients } from '../../support/emulatorClient';
+import { getOpenTitles } from '../../support/openTitles';
 
 const PROFILE = { displayName: 'Maya', notify: { ...DEFAULT_PROFILE.notify, completed: false } };
 

@@ -1,12 +1,11 @@
 import { collection, doc, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 
 import { selectDoneEntries } from '../../../src/store/doneSelectors';
-import { selectOpenTasks } from '../../../src/store/taskSelectors';
 import { fetchInvite, joinList, leaveList } from '../../../src/sync/membershipFlows';
 import { startClient, startPairedClients } from '../../support/emulatorClient';
-import type { EmulatorDevice } from '../../support/emulatorDevice';
 import { createOperation } from '../../support/factories';
 import { matchErrorCode, readListContent } from '../../support/membershipServer';
+import { getOpenTitles } from '../../support/openTitles';
 
 // The app's flows against the emulated callable functions and the security rules.
 
@@ -15,10 +14,6 @@ const PERMISSION_DENIED = { code: 'permission-denied' };
 async function startInvitation() {
   const [maya, sam] = await Promise.all([startClient('Maya'), startClient('Sam')]);
   return { maya, sam, code: (await fetchInvite(maya, {})).code };
-}
-
-function getOpenTitles(device: EmulatorDevice) {
-  return selectOpenTasks(device.getState()).map((task) => task.title);
 }
 
 describe('joining', () => {
@@ -34,7 +29,7 @@ describe('joining', () => {
     await joinList(sam, { code, mergeStrategy });
 
     await sam.waitUntilSynced();
-    expect(getOpenTitles(sam)).toEqual(expectedTitles);
+    expect(getOpenTitles(sam.client)).toEqual(expectedTitles);
   });
 
   test('lets the inviter untick a merged completion', async () => {
@@ -47,7 +42,7 @@ describe('joining', () => {
     maya.client.commands.uncompleteTask(taskId, operation.id);
 
     await sam.waitUntil((state) => state.tasks.get(taskId)?.status === 'open');
-    expect(getOpenTitles(sam)).toEqual(['Fix the bike']);
+    expect(getOpenTitles(sam.client)).toEqual(['Fix the bike']);
   });
 
   test('keeps an unticked completion out of the merged Done history', async () => {

@@ -1,6 +1,7 @@
 import { DEFAULT_PROFILE } from '../../../src/domain/member';
+import { TASK_ID, TODAY } from '../../support/factories';
 import { createCalendarRule } from '../../support/repeatRules';
-import { createEvent, createSharedList, TASK_ID, TODAY } from './sharedList';
+import { createEvent, createSharedList } from './sharedList';
 
 const KINDS = ['added', 'assigned', 'completed'];
 

@@ -10,11 +10,10 @@ import type { AssigneeRole } from '../../../src/domain/assignee';
 import type { ChangeEvent } from '../../../src/domain/changeEvent';
 import type { Member } from '../../../src/domain/member';
 import type { Operation, TaskFields } from '../../../src/domain/operation';
+import { TASK_ID, TODAY } from '../../support/factories';
 import { createFakeServer } from '../../support/fakeServer';
 
 export const { firestore } = connectAdmin();
-export const TASK_ID = 'task';
-export const TODAY = '2027-01-13';
 
 afterAll(() => firestore.terminate());
 

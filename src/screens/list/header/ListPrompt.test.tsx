@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, LIST_ID, PARTNER_ID, renderApp } from '../../../../tests/support/renderApp';
+import { LIST_ID, PARTNER_ID } from '../../../../tests/support/factories';
+import { advanceTime, renderApp } from '../../../../tests/support/renderApp';
 import { DAY_MS, SECOND_MS } from '../../../domain/time';
 
 async function renderWithNewPartner() {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { MEMBER_ID, PARTNER_ID } from '../../../../tests/support/factories';
 import {
   addOneTaskPerSection,
   getActionLabels,
@@ -7,14 +8,7 @@ import {
   runRowAction,
   swipeRow,
 } from '../../../../tests/support/listScreen';
-import {
-  advanceTime,
-  getTask,
-  MEMBER_ID,
-  PARTNER_ID,
-  pressByRole,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+import { advanceTime, getTask, pressByRole, renderApp } from '../../../../tests/support/renderApp';
 import { DAY_MS, MINUTE_MS } from '../../../domain/time';
 
 const SPEC_ACTIONS = [

@@ -1,19 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { MEMBER_ID, PARTNER_ID } from '../../../../tests/support/factories';
 import {
   addOneTaskPerSection,
   pressCircle,
   queryRow,
   swipeRow,
 } from '../../../../tests/support/listScreen';
-import {
-  advanceTime,
-  getTask,
-  MEMBER_ID,
-  PARTNER_ID,
-  pressByRole,
-  renderApp,
-} from '../../../../tests/support/renderApp';
+import { advanceTime, getTask, pressByRole, renderApp } from '../../../../tests/support/renderApp';
 
 const RIGHT_PX = 120;
 const LEFT_PX = -200;
