@@ -33,7 +33,7 @@ async function tapCompleteOffline({ device }: Awaited<ReturnType<typeof createCo
   await Promise.all([tapComplete('Buy milk'), jest.advanceTimersByTimeAsync(PUSH_TIMEOUT_MS)]);
 }
 
-test('commits a tick before the task ends, with the app closed', async () => {
+test('commits a completion before the task ends, with the app closed', async () => {
   const { getServerTask } = await createColdDevice();
 
   await tapComplete('Buy milk');
@@ -51,7 +51,7 @@ test('removes the row from every placed widget', async () => {
   expect(getDrawnTitles(2)).toEqual(['Water plants', 'Return the parcel']);
 });
 
-test('keeps the row until the tick is in storage', async () => {
+test('keeps the row until the completion is in storage', async () => {
   const { services } = await createColdDevice();
   jest.spyOn(services.storage, 'multiSet').mockReturnValue(new Promise(() => {}));
 
@@ -98,7 +98,7 @@ describe('offline', () => {
     expect(getDrawnTitles()).not.toContain('Buy milk');
   });
 
-  test('ends the task after the push timeout with the tick queued', async () => {
+  test('ends the task after the push timeout with the completion queued', async () => {
     const coldDevice = await createColdDevice();
 
     await tapCompleteOffline(coldDevice);
@@ -108,7 +108,7 @@ describe('offline', () => {
     ]);
   });
 
-  test('sends the tick with the periodic update of a later process', async () => {
+  test('sends the completion with the periodic update of a later process', async () => {
     const coldDevice = await createColdDevice();
     await tapCompleteOffline(coldDevice);
     coldDevice.client.stop();
@@ -166,7 +166,7 @@ describe('repeated and stale taps', () => {
 });
 
 describe('overlapping actions', () => {
-  test('keeps both ticks when two tasks start one process', async () => {
+  test('keeps both completions when two tasks start one process', async () => {
     const { getCompletions } = await createColdDevice();
 
     await Promise.all([tapComplete('Buy milk'), tapComplete('Water plants')]);
@@ -174,7 +174,7 @@ describe('overlapping actions', () => {
     expect(getCompletions()).toHaveLength(2);
   });
 
-  test('stores both changes when the app launches during an offline tick', async () => {
+  test('stores both changes when the app launches during an offline completion', async () => {
     const { client, device, getServerTask } = await createColdDevice();
     device.network.setConnected(false);
 

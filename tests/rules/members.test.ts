@@ -104,7 +104,7 @@ describe('querying the members of a list', () => {
 });
 
 describe.each(PROFILE_CHANGES)('writing the profile change %j', (changes) => {
-  test('allows owner', async () => {
+  test('allows the member who owns the document', async () => {
     await assertSucceeds(updateOwner('owner', changes));
   });
 

@@ -16,7 +16,7 @@ export function queryRow(title: string) {
   return screen.queryByRole('button', { name: new RegExp(`^${title}, assigned to`) });
 }
 
-/** Lets a ticked row leave, and the other rows reach their new positions. */
+/** Lets a completed row leave, and the other rows reach their new positions. */
 export async function finishRowAnimations() {
   await advanceTime();
   await advanceTime(COMPLETION_HOLD_MS);

@@ -54,7 +54,7 @@ test('reads the rows in the order of their due dates', async () => {
   ]);
 });
 
-test('moves a ticked row to Coming up', async () => {
+test('moves a completed row to Coming up', async () => {
   await renderRecurring();
   pressRecurringCircle('Change sheets');
   await advanceTime(SECOND_MS);
@@ -70,7 +70,7 @@ test('completes one occurrence for a double tap', async () => {
   expect(getTask(client, 'Water plants').nextDueAt).toBe('2027-01-17');
 });
 
-test('keeps a ticked row in Ready for the length of a double tap', async () => {
+test('keeps a completed row in Ready for the length of a double tap', async () => {
   await renderRecurring();
   pressRecurringCircle('Water plants');
   await advanceTime(SECOND_TAP_DELAY_MS);

@@ -96,7 +96,12 @@ describe('the next launch', () => {
 
   test('keeps the splash screen until the stored theme is read', async () => {
     await restartApp(await selectDarkOcean());
+
     expect(SplashScreen.hide).not.toHaveBeenCalled();
+  });
+
+  test('hides the splash screen once the stored theme is read', async () => {
+    await restartApp(await selectDarkOcean());
 
     await finishLaunch();
 

@@ -1,27 +1,9 @@
 import { createTaskFields } from '../../../tests/support/factories';
+import { launchWithStoredTasks, readStoredQueue } from '../../../tests/support/storedDevice';
 import { advanceClock, launchPair, type SyncDevice } from '../../../tests/support/syncDevice';
-import { DEFAULT_PREFERENCES } from '../../domain/preferences';
 import { MINUTE_MS } from '../../domain/time';
 import { clearSession, clearSessionKeepingTasks } from '../sessionTransitions';
-import { getRecordKey } from './cacheStorage';
-import { PREFERENCES_KEY } from './persistence';
 import { QUEUE_KEY } from './queueStorage';
-import { serializeValue } from './storedValue';
-
-function readStoredQueue(device: SyncDevice) {
-  return JSON.parse(device.storedEntries.get(QUEUE_KEY)!).data;
-}
-
-/** Leaves Maya offline with the synced task "Cached" and the unsynced task "Queued". */
-async function launchWithStoredTasks() {
-  const { maya } = await launchPair();
-  const cachedTaskId = maya.addTask({ title: 'Cached' });
-  await advanceClock();
-  maya.network.setConnected(false);
-  maya.addTask({ title: 'Queued' });
-  await advanceClock();
-  return { maya, cachedTaskKey: getRecordKey('tasks', maya.getTask(cachedTaskId)) };
-}
 
 test('shows the same tasks after an offline restart', async () => {
   const { maya } = await launchWithStoredTasks();
@@ -127,88 +109,6 @@ describe('the write order', () => {
   });
 });
 
-describe('an unreadable value', () => {
-  test('in the cache leaves the other tasks', async () => {
-    const { maya, cachedTaskKey } = await launchWithStoredTasks();
-    maya.storedEntries.set(`${cachedTaskKey}-other`, serializeValue({ title: 7 }));
-
-    await maya.launchApp();
-
-    expect(maya.getTitles()).toEqual(['Cached', 'Queued']);
-  });
-
-  test('is reported by its key, without its text', async () => {
-    const { maya, cachedTaskKey } = await launchWithStoredTasks();
-    maya.storedEntries.set(cachedTaskKey, '{"title":"Private');
-
-    await maya.launchApp();
-
-    expect(maya.reportedErrors).toEqual([
-      new Error(`Stored value ${cachedTaskKey} failed to parse`),
-    ]);
-  });
-
-  test('in the queue stays stored while the other operations sync', async () => {
-    const { maya } = await launchWithStoredTasks();
-    const unreadableEntry = { id: 'future', op: { kind: 'archive' } };
-    const { session, entries } = readStoredQueue(maya);
-    maya.storedEntries.set(
-      QUEUE_KEY,
-      serializeValue({ session, entries: [unreadableEntry, ...entries] }),
-    );
-    maya.killApp();
-    maya.network.setConnected(true);
-
-    await maya.launchApp();
-
-    expect(maya.getTitles()).toEqual(['Cached', 'Queued']);
-    expect(readStoredQueue(maya).entries).toEqual([unreadableEntry]);
-    expect(maya.reportedErrors).toHaveLength(1);
-  });
-
-  test.each(['{"formatVersion":1,"da', '{"formatVersion":2,"data":{"entries":[]}}'])(
-    'in place of the whole queue stays stored: %s',
-    async (text) => {
-      const { maya } = await launchPair();
-      maya.storedEntries.set(QUEUE_KEY, text);
-
-      await maya.launchApp();
-
-      expect(readStoredQueue(maya).entries).toEqual([text]);
-    },
-  );
-
-  test('in the session leaves the queue', async () => {
-    const { maya } = await launchWithStoredTasks();
-    maya.storedEntries.set(QUEUE_KEY, serializeValue({ ...readStoredQueue(maya), session: 7 }));
-
-    await maya.launchApp();
-
-    expect(maya.getTitles()).toEqual(['Queued']);
-  });
-
-  test('in one preference leaves the others', async () => {
-    const { maya } = await launchPair();
-    maya.storedEntries.set(PREFERENCES_KEY, serializeValue({ themeIndex: 99, mode: 'dark' }));
-
-    await maya.launchApp();
-
-    expect(maya.client.preferencesStore.getState()).toEqual({
-      ...DEFAULT_PREFERENCES,
-      mode: 'dark',
-    });
-  });
-
-  test('in place of all preferences is reported', async () => {
-    const { maya } = await launchPair();
-    maya.storedEntries.set(PREFERENCES_KEY, '{');
-
-    await maya.launchApp();
-
-    expect(maya.reportedErrors).toHaveLength(1);
-  });
-});
-
 describe('a full storage', () => {
   async function addWithFullStorage({ isConnected }: { isConnected: boolean }) {
     const { maya, sam } = await launchPair();
@@ -219,7 +119,7 @@ describe('a full storage', () => {
     return { maya, sam };
   }
 
-  test('is shown', async () => {
+  test('sets isStorageFull', async () => {
     const { maya } = await addWithFullStorage({ isConnected: false });
 
     expect(maya.getState().isStorageFull).toBe(true);

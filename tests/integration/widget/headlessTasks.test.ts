@@ -51,7 +51,7 @@ async function fetchCompletionActors(device: EmulatorDevice) {
   return snapshot.docs.map((document) => document.get('actor'));
 }
 
-test('a tick with no app running reaches the partner exactly once', async () => {
+test('a completion with no app running reaches the partner exactly once', async () => {
   const { maya, sam, tap } = await createSharedTask('Buy milk');
   const widget = await startHeadlessProcess(maya);
 
@@ -72,7 +72,7 @@ test('a tap repeated in the next day’s process leaves the next occurrence open
   expect(await fetchCompletionActors(sam)).toHaveLength(1);
 });
 
-test('an offline tick reaches the partner once with the next periodic update', async () => {
+test('an offline completion reaches the partner once with the next periodic update', async () => {
   const { maya, sam, tap } = await createSharedTask('Buy milk');
   maya.setConnected(false);
   await (await startHeadlessProcess(maya)).completeTask(WIDGET_ID, tap);
