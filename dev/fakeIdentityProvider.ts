@@ -1,6 +1,6 @@
 import { Alert, Platform } from 'react-native';
 
-import { SIGN_IN_METHOD_LABELS } from '../src/domain/account';
+import { SIGN_IN_METHOD_LABELS } from '../src/domain/account/account';
 import type { IdentityProvider } from '../src/services/account';
 import { createFakeCredential, TEST_LOGINS } from './testLogins';
 

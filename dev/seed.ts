@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase-admin/app';
 
 import { findAuthUser } from '../functions/src/authUsers';
+import { DAY_MS } from '../src/domain/dates/time';
 import type { ListDocument } from '../src/domain/documents';
 import { HISTORY_DAY_COUNT } from '../src/domain/limits';
-import { DAY_MS } from '../src/domain/time';
 import { connectAdmin, type AdminConnection } from './adminConnection';
 import { createListBuilder } from './sampleData/listBuilder';
 import { addSampleHistory, addSampleTasks } from './sampleData/sampleList';

@@ -1,4 +1,4 @@
-import type { ProviderName } from '../src/domain/account';
+import type { ProviderName } from '../src/domain/account/account';
 import type { ProviderCredential } from '../src/services/account';
 
 /** The two saved accounts that `npm run dev:seed` creates. */

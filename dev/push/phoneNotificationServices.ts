@@ -1,6 +1,6 @@
 import { scheduleNotificationAsync } from 'expo-notifications';
 
-import { getChannelId } from '../../src/domain/notificationPayload';
+import { getChannelId } from '../../src/domain/notifications/notificationPayload';
 import { createChannels } from '../../src/services/device/notificationChannels';
 import { createNotificationServices } from '../../src/services/device/notificationServices';
 import type { NotificationServices } from '../../src/services/notifications';

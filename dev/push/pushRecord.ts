@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { taskPayloadSchema } from '../../src/domain/notificationPayload';
+import { taskPayloadSchema } from '../../src/domain/notifications/notificationPayload';
 
 /** The emulator collection that stands in for FCM and APNs. firestore.rules denies it to clients. */
 export const PUSH_RECORDS_COLLECTION = 'fakePushes';

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { MemberIds } from '../../src/domain/assignee';
-import type { ChangeEvent } from '../../src/domain/changeEvent';
-import { getLocalDate } from '../../src/domain/localDate';
-import type { Operation, TaskFields } from '../../src/domain/operation';
+import { getLocalDate } from '../../src/domain/dates/localDate';
+import type { MemberIds } from '../../src/domain/members/assignee';
 import { applyOperation } from '../../src/domain/reducer/applyOperation';
 import { parseRepeatPhrase } from '../../src/domain/repeatPhrase';
-import type { Task } from '../../src/domain/task';
+import type { ChangeEvent } from '../../src/domain/tasks/changeEvent';
+import type { Operation, TaskFields } from '../../src/domain/tasks/operation';
+import type { Task } from '../../src/domain/tasks/task';
 import type { ListRecords } from '../../src/services/server';
 
 export interface ListBuilderSettings extends MemberIds {

@@ -1,5 +1,5 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/dates/time';
 import { HISTORY_DAY_COUNT } from '../../src/domain/limits';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import type { ListBuilder } from './listBuilder';
 
 const FINISHED_TITLES = [

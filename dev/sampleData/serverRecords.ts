@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { FieldValue, Timestamp, type Firestore } from 'firebase-admin/firestore';
 
-import { DEFAULT_PROFILE, type Member } from '../../src/domain/member';
+import { DEFAULT_PROFILE, type Member } from '../../src/domain/members/member';
 import type { ListRecords } from '../../src/services/server';
 
 /** Adds a member to the existing list `fields.listId`, without an invite. */

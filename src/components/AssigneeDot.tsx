@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EITHER, type AssigneeRole } from '../domain/assignee';
+import { EITHER, type AssigneeRole } from '../domain/members/assignee';
 
 interface AssigneeDotProps {
   assignee: AssigneeRole;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { EITHER, type AssigneeRole } from '../domain/assignee';
+import { EITHER, type AssigneeRole } from '../domain/members/assignee';
 import { AssigneeDot } from './AssigneeDot';
 import { SegmentedControl, type SegmentOption } from './SegmentedControl';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ActorRole } from '../domain/assignee';
-import { getInitial } from '../domain/memberLabel';
+import type { ActorRole } from '../domain/members/assignee';
+import { getInitial } from '../domain/members/memberLabel';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

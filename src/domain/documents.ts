@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { changeEventSchema } from './changeEvent';
-import { taskSchema } from './task';
-import { SECOND_MS, timestampSchema } from './time';
+import { SECOND_MS, timestampSchema } from './dates/time';
+import { changeEventSchema } from './tasks/changeEvent';
+import { taskSchema } from './tasks/task';
 
 const NANOSECONDS_PER_MS = 1_000_000;
 

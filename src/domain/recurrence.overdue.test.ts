@@ -2,7 +2,7 @@ import { createWeekdayRule } from '../../tests/support/repeatRules';
 import { getOverdueDate } from './recurrence';
 import { createInitialTask } from './reducer/editing';
 import { getScheduleFields } from './reducer/scheduleFields';
-import type { Task } from './task';
+import type { Task } from './tasks/task';
 
 /** Added on Wednesday 13 January, so it is due then, with Sunday 17 January as its anchor date. */
 const SUNDAY_TASK = createInitialTask(

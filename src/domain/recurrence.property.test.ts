@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
 import { calendarRuleArbitrary } from '../../tests/support/repeatRules';
-import { addDays, getLaterDate, getWeekday } from './localDate';
+import { addDays, getLaterDate, getWeekday } from './dates/localDate';
+import type { LocalDate } from './dates/time';
 import { getAnchorDate, getNextDueDate } from './recurrence';
-import type { RepeatRule } from './repeatRule';
-import type { LocalDate } from './time';
+import type { RepeatRule } from './repeat/repeatRule';
 
 const PARAMETERS = { seed: 1, numRuns: 1000 };
 

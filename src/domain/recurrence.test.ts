@@ -4,7 +4,7 @@ import {
   createMonthDayRule,
   createWeekdayRule,
 } from '../../tests/support/repeatRules';
-import { getLocalDate } from './localDate';
+import { getLocalDate } from './dates/localDate';
 import { getAnchorDate, getNextDueDate, getUpcomingDates, isSameRepeatRule } from './recurrence';
 
 describe('getNextDueDate', () => {

@@ -8,10 +8,10 @@ import {
   getUtcDate,
   getWeekday,
   MONTHS_PER_YEAR,
-} from './localDate';
-import type { RepeatRule } from './repeatRule';
-import { getEffectiveDueDate, type Schedule, type Task } from './task';
-import type { LocalDate } from './time';
+} from './dates/localDate';
+import type { LocalDate } from './dates/time';
+import type { RepeatRule } from './repeat/repeatRule';
+import { getEffectiveDueDate, type Schedule, type Task } from './tasks/task';
 
 type Series = Pick<Schedule, 'repeat' | 'anchorDate'>;
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { repeatRuleArbitrary } from '../../tests/support/repeatRules';
-import { formatRepeatRule } from './repeatLabel';
+import { formatRepeatRule } from './repeat/repeatLabel';
 import { parseRepeatPhrase } from './repeatPhrase';
 
 const PARAMETERS = { seed: 1, numRuns: 2000 };

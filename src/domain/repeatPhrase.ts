@@ -1,6 +1,6 @@
-import { isPhraseBoundary } from './repeatBoundary';
-import { parsePhraseTokens } from './repeatGrammar';
-import { repeatRuleSchema, type RepeatRule } from './repeatRule';
+import { isPhraseBoundary } from './repeat/repeatBoundary';
+import { parsePhraseTokens } from './repeat/repeatGrammar';
+import { repeatRuleSchema, type RepeatRule } from './repeat/repeatRule';
 
 export interface ParsedTitle {
   title: string;

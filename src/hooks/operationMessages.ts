@@ -1,7 +1,7 @@
-import { formatRelativeDatePhrase } from '../domain/dateLabel';
-import { formatCount } from '../domain/pluralize';
-import { getEffectiveDueDate } from '../domain/task';
-import type { LocalDate } from '../domain/time';
+import { formatRelativeDatePhrase } from '../domain/dates/dateLabel';
+import type { LocalDate } from '../domain/dates/time';
+import { getEffectiveDueDate } from '../domain/tasks/task';
+import { formatCount } from '../domain/text/pluralize';
 import type { AppliedOperation } from '../store/taskCommands';
 
 const MAX_QUOTED_TITLE_LENGTH = 40;

@@ -1,4 +1,4 @@
-import type { LocalDate } from '../domain/time';
+import type { LocalDate } from '../domain/dates/time';
 import { useListState } from './useApp';
 
 export function useToday(): LocalDate {

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
-import type { AssigneeRole } from '../domain/assignee';
-import { describeAssignee } from '../domain/memberLabel';
-import type { Task } from '../domain/task';
-import { MINUTE_MS, type LocalDate } from '../domain/time';
+import { MINUTE_MS, type LocalDate } from '../domain/dates/time';
+import type { AssigneeRole } from '../domain/members/assignee';
+import { describeAssignee } from '../domain/members/memberLabel';
+import type { Task } from '../domain/tasks/task';
 import { selectPartnerName } from '../store/sessionSelectors';
 import type { AppliedOperation } from '../store/taskCommands';
 import { describeDeletions, describeResult, describeUndo, quoteTitle } from './operationMessages';

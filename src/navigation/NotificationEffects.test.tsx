@@ -11,7 +11,10 @@ import {
   renderApp,
 } from '../../tests/support/renderApp';
 import { TAB_ROLE } from '../components/TabBar';
-import type { NotificationKind, NotificationPayload } from '../domain/notificationPayload';
+import type {
+  NotificationKind,
+  NotificationPayload,
+} from '../domain/notifications/notificationPayload';
 import { BURST_GAP_MS } from '../sync/notificationBursts';
 import { TARGET_SYNC_TIMEOUT_MS } from '../sync/notificationTarget';
 

@@ -1,8 +1,8 @@
 import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useRef } from 'react';
 
-import type { NotificationPayload } from '../domain/notificationPayload';
-import { formatCount } from '../domain/pluralize';
+import type { NotificationPayload } from '../domain/notifications/notificationPayload';
+import { formatCount } from '../domain/text/pluralize';
 import { useClient, useFeedback, useNotifications, useServices } from '../hooks/useApp';
 import type { ReceivedNotification } from '../services/notifications';
 import { subscribeToBursts } from '../sync/notificationBursts';

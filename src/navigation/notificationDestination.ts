@@ -1,8 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import { formatRelativeDatePhrase } from '../domain/dateLabel';
-import type { NotificationPayload, TaskPayload } from '../domain/notificationPayload';
-import type { LocalDate } from '../domain/time';
+import { formatRelativeDatePhrase } from '../domain/dates/dateLabel';
+import type { LocalDate } from '../domain/dates/time';
+import type { NotificationPayload, TaskPayload } from '../domain/notifications/notificationPayload';
 import { quoteTitle } from '../hooks/operationMessages';
 import type { NotificationTarget } from '../sync/notificationTarget';
 import type { TabRoutes } from './routes';

@@ -1,9 +1,9 @@
-import type { ProviderName } from '../domain/account';
+import type { ProviderName } from '../domain/account/account';
 import type {
   DeleteAccountRequest,
   EmailCodeRequest,
   VerifyEmailCodeRequest,
-} from '../domain/accountRequests';
+} from '../domain/account/accountRequests';
 
 /** Proof of an Apple or Google identity. Firebase accepts an Apple credential only once. */
 export interface ProviderCredential {

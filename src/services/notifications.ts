@@ -1,5 +1,5 @@
-import type { MemberProfile } from '../domain/member';
-import type { NotificationPayload } from '../domain/notificationPayload';
+import type { MemberProfile } from '../domain/members/member';
+import type { NotificationPayload } from '../domain/notifications/notificationPayload';
 import type { Unsubscribe } from './platform';
 
 /** `undetermined` means that the system dialog has not been shown. */

@@ -1,6 +1,5 @@
-import type { Account } from '../domain/account';
-import type { ChangeEvent } from '../domain/changeEvent';
-import type { Member, MemberProfile } from '../domain/member';
+import type { Account } from '../domain/account/account';
+import type { Member, MemberProfile } from '../domain/members/member';
 import type {
   CreateInviteRequest,
   Invite,
@@ -8,9 +7,10 @@ import type {
   InvitePreviewRequest,
   JoinListRequest,
   LeaveListRequest,
-} from '../domain/membershipRequests';
-import type { Operation } from '../domain/operation';
-import type { Task } from '../domain/task';
+} from '../domain/members/membershipRequests';
+import type { ChangeEvent } from '../domain/tasks/changeEvent';
+import type { Operation } from '../domain/tasks/operation';
+import type { Task } from '../domain/tasks/task';
 import type { Unsubscribe } from './platform';
 
 // Every method in this file rejects, or calls `onError`, with a ServerError.

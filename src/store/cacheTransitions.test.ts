@@ -7,7 +7,7 @@ import {
   TASK_ID,
 } from '../../tests/support/factories';
 import { applyOperations, attributeToPartner } from '../../tests/support/reducer';
-import { DAY_MS } from '../domain/time';
+import { DAY_MS } from '../domain/dates/time';
 import {
   evictHistory,
   mergeRecords,

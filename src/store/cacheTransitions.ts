@@ -1,7 +1,7 @@
-import { COMPLETION_EVENT_KINDS, type ChangeEvent } from '../domain/changeEvent';
+import { DAY_MS } from '../domain/dates/time';
 import { HISTORY_DAY_COUNT } from '../domain/limits';
-import type { Task } from '../domain/task';
-import { DAY_MS } from '../domain/time';
+import { COMPLETION_EVENT_KINDS, type ChangeEvent } from '../domain/tasks/changeEvent';
+import type { Task } from '../domain/tasks/task';
 import type { ListRecords } from '../services/server';
 import type { Cursors, ListState } from './listState';
 import { replayQueue, replayTasks } from './replay';

@@ -1,11 +1,11 @@
 import { createSelector } from 'reselect';
 
-import { getActorRole, type ActorRole } from '../domain/assignee';
-import { getCompletions } from '../domain/completionHistory';
+import { addDays, getLocalDate } from '../domain/dates/localDate';
+import type { LocalDate } from '../domain/dates/time';
+import { getCompletions } from '../domain/history/completionHistory';
 import { HISTORY_DAY_COUNT } from '../domain/limits';
-import { addDays, getLocalDate } from '../domain/localDate';
-import type { Task } from '../domain/task';
-import type { LocalDate } from '../domain/time';
+import { getActorRole, type ActorRole } from '../domain/members/assignee';
+import type { Task } from '../domain/tasks/task';
 import type { ListState } from './listState';
 import { selectMemberIds } from './taskSelectors';
 

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { SECOND_MS } from '../domain/time';
+import { SECOND_MS } from '../domain/dates/time';
 import type { AppliedOperation } from './taskCommands';
 
 export const DEFAULT_SNACKBAR_DURATION_MS = 5 * SECOND_MS;

@@ -1,10 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { ChangeEvent } from '../domain/changeEvent';
-import { getLocalDate } from '../domain/localDate';
-import type { PendingOp } from '../domain/operation';
-import type { Task } from '../domain/task';
-import type { LocalDate } from '../domain/time';
+import { getLocalDate } from '../domain/dates/localDate';
+import type { LocalDate } from '../domain/dates/time';
+import type { ChangeEvent } from '../domain/tasks/changeEvent';
+import type { PendingOp } from '../domain/tasks/operation';
+import type { Task } from '../domain/tasks/task';
 import type { Clock } from '../services/platform';
 import type { AuthUser } from '../services/server';
 import { EMPTY_SESSION, type Session } from './session';

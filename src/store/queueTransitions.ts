@@ -1,4 +1,4 @@
-import type { Operation, PendingOp } from '../domain/operation';
+import type { Operation, PendingOp } from '../domain/tasks/operation';
 import type { CommitResult } from '../services/server';
 import { mergeRecords, removeConfirmedTask } from './cacheTransitions';
 import type { ListState } from './listState';

@@ -1,6 +1,6 @@
 import { createSelector } from 'reselect';
 
-import { getEffectiveDueDate, isReady, isRecurring, type Task } from '../domain/task';
+import { getEffectiveDueDate, isReady, isRecurring, type Task } from '../domain/tasks/task';
 import type { ListState } from './listState';
 import { selectOpenTasks } from './taskSelectors';
 

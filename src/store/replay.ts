@@ -1,7 +1,7 @@
-import { COMPLETION_EVENT_KINDS, type ChangeEvent } from '../domain/changeEvent';
-import type { Operation } from '../domain/operation';
 import { applyOperation } from '../domain/reducer/applyOperation';
 import { getRequiredEventId } from '../domain/reducer/completion';
+import { COMPLETION_EVENT_KINDS, type ChangeEvent } from '../domain/tasks/changeEvent';
+import type { Operation } from '../domain/tasks/operation';
 import type { ListState } from './listState';
 import { getListId, getMemberIds } from './session';
 

@@ -7,7 +7,7 @@ import {
   TASK_ID,
 } from '../../tests/support/factories';
 import { createCalendarRule } from '../../tests/support/repeatRules';
-import { DAY_MS } from '../domain/time';
+import { DAY_MS } from '../domain/dates/time';
 import { selectDoneEntries } from './doneSelectors';
 import { changeProfile, clearSession } from './sessionTransitions';
 import {

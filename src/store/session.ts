@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { accountSchema } from '../domain/account';
-import type { MemberIds } from '../domain/assignee';
+import { accountSchema } from '../domain/account/account';
+import type { MemberIds } from '../domain/members/assignee';
 import {
   DEFAULT_PROFILE,
   memberProfileSchema,
   memberSchema,
   type MemberProfile,
-} from '../domain/member';
+} from '../domain/members/member';
 
 /** Stands for the member and list ids until `ensureMembership` has answered. It is never sent. */
 const LOCAL_ID = 'local';

@@ -8,8 +8,8 @@ import {
   TASK_ID,
 } from '../../tests/support/factories';
 import { createCalendarRule } from '../../tests/support/repeatRules';
-import type { Task } from '../domain/task';
-import { DAY_MS } from '../domain/time';
+import { DAY_MS } from '../domain/dates/time';
+import type { Task } from '../domain/tasks/task';
 import { countFailedAttempt, enqueueOperations } from './queueTransitions';
 import { EMPTY_SESSION } from './session';
 import {

@@ -1,8 +1,8 @@
-import { EITHER, getAssigneeRole } from '../domain/assignee';
-import { addDays, getLocalDate } from '../domain/localDate';
-import type { Member, MemberProfile } from '../domain/member';
-import type { Operation } from '../domain/operation';
-import { getSchedule, type Task } from '../domain/task';
+import { addDays, getLocalDate } from '../domain/dates/localDate';
+import { EITHER, getAssigneeRole } from '../domain/members/assignee';
+import type { Member, MemberProfile } from '../domain/members/member';
+import type { Operation } from '../domain/tasks/operation';
+import { getSchedule, type Task } from '../domain/tasks/task';
 import type { AuthUser } from '../services/server';
 import { EMPTY_RECORDS, type ListState } from './listState';
 import { enqueueOperations } from './queueTransitions';

@@ -2,8 +2,8 @@ import { createTaskFields, NOW_MS, TODAY } from '../../tests/support/factories';
 import { getOpenTitles } from '../../tests/support/openTitles';
 import { createAfterDoneRule, WEEKLY_RULE } from '../../tests/support/repeatRules';
 import { advanceClock, launchPair, type SyncDevice } from '../../tests/support/syncDevice';
-import type { TaskFields } from '../domain/operation';
-import { DAY_MS } from '../domain/time';
+import { DAY_MS } from '../domain/dates/time';
+import type { TaskFields } from '../domain/tasks/operation';
 
 const WEEKLY_FIELDS = { repeat: WEEKLY_RULE };
 

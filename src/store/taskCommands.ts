@@ -1,8 +1,8 @@
-import { getLocalDate } from '../domain/localDate';
-import type { Operation, TaskFields } from '../domain/operation';
+import { getLocalDate } from '../domain/dates/localDate';
+import type { LocalDate } from '../domain/dates/time';
 import { getOperationTime } from '../domain/reducer/operationTime';
-import type { Task } from '../domain/task';
-import type { LocalDate } from '../domain/time';
+import type { Operation, TaskFields } from '../domain/tasks/operation';
+import type { Task } from '../domain/tasks/task';
 import type { SyncServices } from '../services/services';
 import { readCalendar, type ListStore } from './listState';
 import { enqueueOperations, removeOperations } from './queueTransitions';

@@ -2,8 +2,8 @@ import Papa from 'papaparse';
 
 import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
 import { LIST_ID, MEMBER_ID, MEMBER_IDS, PARTNER_ID } from '../../tests/support/factories';
-import { DEFAULT_PROFILE } from '../domain/member';
-import { DAY_MS } from '../domain/time';
+import { DAY_MS } from '../domain/dates/time';
+import { DEFAULT_PROFILE } from '../domain/members/member';
 import { createInitialListState } from './listState';
 import { EMPTY_SESSION } from './session';
 import { createExportFile } from './taskExport';

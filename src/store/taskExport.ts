@@ -1,10 +1,10 @@
-import { EITHER, getAssigneeRole, type ActorRole } from '../domain/assignee';
-import { formatCsv } from '../domain/csv';
-import { formatTime } from '../domain/dateLabel';
-import { getLocalDate, getLocalTime } from '../domain/localDate';
-import { getActorLabel } from '../domain/memberLabel';
-import { describeRepeatRule } from '../domain/repeatLabel';
-import { getEffectiveDueDate, getRepeatRule, type Task } from '../domain/task';
+import { formatTime } from '../domain/dates/dateLabel';
+import { getLocalDate, getLocalTime } from '../domain/dates/localDate';
+import { EITHER, getAssigneeRole, type ActorRole } from '../domain/members/assignee';
+import { getActorLabel } from '../domain/members/memberLabel';
+import { describeRepeatRule } from '../domain/repeat/repeatLabel';
+import { getEffectiveDueDate, getRepeatRule, type Task } from '../domain/tasks/task';
+import { formatCsv } from '../domain/text/csv';
 import type { SharedFile } from '../services/platform';
 import { selectDoneEntries, type DoneEntry } from './doneSelectors';
 import type { ListState } from './listState';

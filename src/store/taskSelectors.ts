@@ -1,7 +1,7 @@
 import { createSelector } from 'reselect';
 
-import { getAssigneeRole, type AssigneeRole, type MemberIds } from '../domain/assignee';
-import { isReady, type Task } from '../domain/task';
+import { getAssigneeRole, type AssigneeRole, type MemberIds } from '../domain/members/assignee';
+import { isReady, type Task } from '../domain/tasks/task';
 import type { ListState } from './listState';
 import { getMemberIds } from './session';
 

@@ -1,6 +1,6 @@
 import { createSelector } from 'reselect';
 
-import { summarizeWeek } from '../domain/weekSummary';
+import { summarizeWeek } from '../domain/history/weekSummary';
 import { selectDoneEntries } from './doneSelectors';
 import type { ListState } from './listState';
 import { selectHasPartner } from './sessionSelectors';

@@ -1,6 +1,6 @@
-import type { MergeStrategy } from '../domain/membershipRequests';
+import { SECOND_MS } from '../domain/dates/time';
+import type { MergeStrategy } from '../domain/members/membershipRequests';
 import { getServerErrorCode } from '../domain/serverError';
-import { SECOND_MS } from '../domain/time';
 import type { AccountServices, PendingSignIn } from '../services/account';
 import type { PushService } from '../services/notifications';
 import type { SyncServices } from '../services/services';

@@ -1,8 +1,8 @@
-import type { AccountIntent, ProviderName, SignInMethod } from '../domain/account';
-import type { VerifyEmailCodeRequest } from '../domain/accountRequests';
-import type { MergeStrategy } from '../domain/membershipRequests';
+import type { AccountIntent, ProviderName, SignInMethod } from '../domain/account/account';
+import type { VerifyEmailCodeRequest } from '../domain/account/accountRequests';
+import { SECOND_MS } from '../domain/dates/time';
+import type { MergeStrategy } from '../domain/members/membershipRequests';
 import { ServerError } from '../domain/serverError';
-import { SECOND_MS } from '../domain/time';
 import type { PendingSignIn, ProviderCredential } from '../services/account';
 import type { ListState } from '../store/listState';
 import { selectAuthorizedScope, selectHasLostCredentials } from '../store/syncSelectors';

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../domain/time';
+import { SECOND_MS } from '../domain/dates/time';
 import type { TimeoutHandle } from '../services/platform';
 
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;

@@ -1,7 +1,7 @@
 import { NOW_MS, TODAY } from '../../tests/support/factories';
 import { createCalendarRule } from '../../tests/support/repeatRules';
 import { advanceClock, launchPair } from '../../tests/support/syncDevice';
-import { DAY_MS, MINUTE_MS } from '../domain/time';
+import { DAY_MS, MINUTE_MS } from '../domain/dates/time';
 import { selectTaskSections } from '../store/taskSelectors';
 
 const MS_UNTIL_MIDNIGHT = Date.UTC(2027, 0, 14) - NOW_MS;

@@ -1,5 +1,5 @@
-import { getMsUntilNextDay } from '../domain/localDate';
-import { MINUTE_MS } from '../domain/time';
+import { getMsUntilNextDay } from '../domain/dates/localDate';
+import { MINUTE_MS } from '../domain/dates/time';
 import type { TimeoutHandle, Unsubscribe } from '../services/platform';
 import type { SyncServices } from '../services/services';
 import { evictHistory } from '../store/cacheTransitions';

@@ -1,7 +1,7 @@
 import { createFakeDevice } from '../../tests/support/fakeDevice';
 import { createFakeServer } from '../../tests/support/fakeServer';
 import { advanceClock, launchPair } from '../../tests/support/syncDevice';
-import { SECOND_MS } from '../domain/time';
+import { SECOND_MS } from '../domain/dates/time';
 import { createClient } from './client';
 
 function installClient() {

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { MemberProfile } from '../domain/member';
-import type { Operation } from '../domain/operation';
+import type { MemberProfile } from '../domain/members/member';
+import type { Operation } from '../domain/tasks/operation';
 import type { Unsubscribe } from '../services/platform';
 import type { SyncServices } from '../services/services';
 import { createInitialListState, type ListStore } from '../store/listState';

@@ -1,7 +1,7 @@
 import { LIST_ID, NOW_MS } from '../../tests/support/factories';
 import { advanceClock, launchPair } from '../../tests/support/syncDevice';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../domain/dates/time';
 import { ServerError } from '../domain/serverError';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../domain/time';
 import { selectIsOffline } from '../store/syncSelectors';
 import { DISCONNECT_GRACE_MS } from './listenerWorkers';
 

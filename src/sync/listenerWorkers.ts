@@ -1,7 +1,7 @@
-import type { ChangeEvent } from '../domain/changeEvent';
-import type { Member } from '../domain/member';
-import type { Task } from '../domain/task';
-import { DAY_MS, SECOND_MS } from '../domain/time';
+import { DAY_MS, SECOND_MS } from '../domain/dates/time';
+import type { Member } from '../domain/members/member';
+import type { ChangeEvent } from '../domain/tasks/changeEvent';
+import type { Task } from '../domain/tasks/task';
 import type { TimeoutHandle, Unsubscribe } from '../services/platform';
 import type { Observer, Scope } from '../services/server';
 import { HISTORY_MS, receiveEvents, receiveTasks, replaceRecords } from '../store/cacheTransitions';

@@ -1,12 +1,12 @@
+import { SECOND_MS } from '../domain/dates/time';
 import type {
   CreateInviteRequest,
   Invite,
   InvitePreview,
   JoinListRequest,
   LeaveListRequest,
-} from '../domain/membershipRequests';
+} from '../domain/members/membershipRequests';
 import { getServerErrorCode, ServerError } from '../domain/serverError';
-import { SECOND_MS } from '../domain/time';
 import type { SyncServices } from '../services/services';
 import { receiveMember } from '../store/sessionTransitions';
 import { selectHasLostCredentials } from '../store/syncSelectors';

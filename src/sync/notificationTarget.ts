@@ -1,6 +1,6 @@
-import type { TaskPayload } from '../domain/notificationPayload';
-import { getEffectiveDueDate, isReady } from '../domain/task';
-import { SECOND_MS, type LocalDate } from '../domain/time';
+import { SECOND_MS, type LocalDate } from '../domain/dates/time';
+import type { TaskPayload } from '../domain/notifications/notificationPayload';
+import { getEffectiveDueDate, isReady } from '../domain/tasks/task';
 import { selectDoneEntries } from '../store/doneSelectors';
 import type { ListState } from '../store/listState';
 import type { Client } from './client';

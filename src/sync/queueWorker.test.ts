@@ -1,7 +1,7 @@
 import { createTaskFields, NOW_MS } from '../../tests/support/factories';
 import { advanceClock, launchPair, type SyncDevice } from '../../tests/support/syncDevice';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../domain/dates/time';
 import { ServerError } from '../domain/serverError';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../domain/time';
 import { selectFailingTaskIds, selectIsOffline } from '../store/syncSelectors';
 import { COMMIT_TIMEOUT_MS } from './queueWorker';
 

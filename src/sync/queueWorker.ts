@@ -1,6 +1,6 @@
-import type { PendingOp } from '../domain/operation';
+import { SECOND_MS } from '../domain/dates/time';
 import { getServerErrorCode } from '../domain/serverError';
-import { SECOND_MS } from '../domain/time';
+import type { PendingOp } from '../domain/tasks/operation';
 import type { CommitResult, Scope } from '../services/server';
 import { acknowledgeOperation, countFailedAttempt } from '../store/queueTransitions';
 import { FAILING_ATTEMPT_COUNT } from '../store/syncSelectors';

@@ -4,7 +4,7 @@ import {
   getFirstReminderDate,
   getReminderTimesMs,
   type ReminderSchedule,
-} from '../domain/reminder';
+} from '../domain/notifications/reminder';
 import type { TimeoutHandle } from '../services/platform';
 import { getProfile } from '../store/session';
 import { selectMemberIds, selectOpenTasks } from '../store/taskSelectors';

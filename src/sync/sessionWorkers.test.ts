@@ -1,6 +1,6 @@
 import { createFakeServer } from '../../tests/support/fakeServer';
 import { advanceClock, createSyncDevice, launchPair } from '../../tests/support/syncDevice';
-import { MINUTE_MS, SECOND_MS } from '../domain/time';
+import { MINUTE_MS, SECOND_MS } from '../domain/dates/time';
 import { selectHasLostCredentials } from '../store/syncSelectors';
 import { selectTaskSections } from '../store/taskSelectors';
 

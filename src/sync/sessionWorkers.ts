@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../domain/time';
+import { SECOND_MS } from '../domain/dates/time';
 import type { Scope } from '../services/server';
 import { acknowledgeProfile, receiveMember, receiveUser } from '../store/sessionTransitions';
 import { selectHasPendingProfile } from '../store/syncSelectors';

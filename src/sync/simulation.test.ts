@@ -12,7 +12,7 @@ import {
 import { runSchedule } from '../../tests/support/simulation/runSchedule';
 import { scheduleArbitrary } from '../../tests/support/simulation/steps';
 import type { SyncDevice } from '../../tests/support/syncDevice';
-import { MINUTE_MS, SECOND_MS } from '../domain/time';
+import { MINUTE_MS, SECOND_MS } from '../domain/dates/time';
 
 const RUN_COUNT = Number(process.env.SIMULATION_RUN_COUNT ?? 200);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);

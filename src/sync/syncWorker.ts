@@ -1,5 +1,5 @@
-import type { Operation } from '../domain/operation';
 import { getServerErrorCode } from '../domain/serverError';
+import type { Operation } from '../domain/tasks/operation';
 import type { SyncServices } from '../services/services';
 import type { ListStore } from '../store/listState';
 import type { Persistence } from '../store/persistence/persistence';

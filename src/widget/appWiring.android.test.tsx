@@ -5,7 +5,7 @@ import { addWidget, getClickArea } from '../../tests/support/fakeLauncher';
 import { advanceTime, pressByRole, renderApp } from '../../tests/support/renderApp';
 import { createWidgetDevice } from '../../tests/support/widgetDevice';
 import { RowHighlight } from '../components/RowHighlight';
-import { MINUTE_MS } from '../domain/time';
+import { MINUTE_MS } from '../domain/dates/time';
 import { registerWidget } from './registerWidget';
 
 // An import would sort before fakeLauncher, which must load first.

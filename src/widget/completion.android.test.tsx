@@ -9,7 +9,7 @@ import {
   tapComplete,
 } from '../../tests/support/fakeLauncher';
 import { createWidgetDevice, startHeadlessProcess } from '../../tests/support/widgetDevice';
-import { DAY_MS } from '../domain/time';
+import { DAY_MS } from '../domain/dates/time';
 import { PUSH_TIMEOUT_MS, ROW_LOCK_DURATION_MS } from './widgetController';
 
 const NEW_TASK_FIELDS = {

@@ -12,7 +12,7 @@ import {
   WIDGET_ID,
 } from '../../tests/support/fakeLauncher';
 import { createWidgetDevice, startHeadlessProcess } from '../../tests/support/widgetDevice';
-import { DAY_MS } from '../domain/time';
+import { DAY_MS } from '../domain/dates/time';
 import { clearSession } from '../store/sessionTransitions';
 import { THEMES } from '../theme/palettes';
 import { REDRAW_DELAY_MS } from './redrawWorker';

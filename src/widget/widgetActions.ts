@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { localDateSchema } from '../domain/dates/time';
 import { APP_URL_PREFIX } from '../domain/links';
-import { localDateSchema } from '../domain/time';
 
 export const COMPLETE_ACTION = 'COMPLETE_TASK';
 

@@ -1,6 +1,6 @@
-import { EITHER, type AssigneeRole } from '../domain/assignee';
+import type { LocalDate } from '../domain/dates/time';
+import { EITHER, type AssigneeRole } from '../domain/members/assignee';
 import type { Preferences, WidgetFilter } from '../domain/preferences';
-import type { LocalDate } from '../domain/time';
 import type { ListState } from '../store/listState';
 import { selectDisplayName, selectPartnerName } from '../store/sessionSelectors';
 import { selectTaskSections } from '../store/taskSelectors';

@@ -1,5 +1,5 @@
+import { SECOND_MS } from '../domain/dates/time';
 import type { WidgetFilter } from '../domain/preferences';
-import { SECOND_MS } from '../domain/time';
 import { readCalendar } from '../store/listState';
 import { startRedrawWorker } from './redrawWorker';
 import type { CompletionTap } from './widgetActions';

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { addSampleHistory } from '../../dev/sampleData/sampleList';
-import { DAY_MS } from '../../src/domain/time';
+import { DAY_MS } from '../../src/domain/dates/time';
 import { pairThroughInviteScreen } from '../support/pairing';
 import {
   addTask,

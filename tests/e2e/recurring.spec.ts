@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { DAY_MS, MINUTE_MS } from '../../src/domain/time';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/dates/time';
 import { pairThroughInviteScreen } from '../support/pairing';
 import {
   addTask,

@@ -1,7 +1,7 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
 import type { OperationResult } from '../../src/domain/reducer/applyOperation';
-import type { Task } from '../../src/domain/task';
+import type { Task } from '../../src/domain/tasks/task';
 import { NOW_MS, TODAY } from '../support/factories';
 import { deleteAsServer, removePartner } from './environment';
 import {

@@ -1,6 +1,6 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
-import { addDays } from '../../src/domain/localDate';
+import { addDays } from '../../src/domain/dates/localDate';
 import { NOW_MS, TODAY } from '../support/factories';
 import { createWeekdayRule } from '../support/repeatRules';
 import { loadRules, readRules } from './environment';

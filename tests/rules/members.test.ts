@@ -13,7 +13,7 @@ import {
 } from 'firebase/firestore';
 
 import { MAX_DISPLAY_NAME_LENGTH } from '../../src/domain/limits';
-import { DEFAULT_PROFILE } from '../../src/domain/member';
+import { DEFAULT_PROFILE } from '../../src/domain/members/member';
 import { createMember, LIST_ID } from '../support/factories';
 import {
   CALLERS,

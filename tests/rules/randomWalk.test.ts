@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { changeEventSchema, type ChangeEvent } from '../../src/domain/changeEvent';
-import { addDays } from '../../src/domain/localDate';
-import type { Task } from '../../src/domain/task';
+import { addDays } from '../../src/domain/dates/localDate';
+import { changeEventSchema, type ChangeEvent } from '../../src/domain/tasks/changeEvent';
+import type { Task } from '../../src/domain/tasks/task';
 import { commitOperation } from '../../src/services/firebase/commitOperation';
 import { LIST_ID, NOW_MS, TODAY } from '../support/factories';
 import { repeatRuleArbitrary } from '../support/repeatRules';

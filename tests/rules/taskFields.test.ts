@@ -2,7 +2,7 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { Timestamp } from 'firebase/firestore';
 
 import { MAX_NOTES_LENGTH, MAX_REPEAT_INTERVAL, MAX_TITLE_LENGTH } from '../../src/domain/limits';
-import { taskSchema, type Task } from '../../src/domain/task';
+import { taskSchema, type Task } from '../../src/domain/tasks/task';
 import { NOW_MS, TODAY } from '../support/factories';
 import {
   createAfterDoneRule,

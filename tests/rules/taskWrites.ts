@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { getDocFromServer, serverTimestamp, writeBatch } from 'firebase/firestore';
 
+import { addDays } from '../../src/domain/dates/localDate';
 import { eventDocumentSchema, taskDocumentSchema } from '../../src/domain/documents';
-import { addDays } from '../../src/domain/localDate';
-import type { Operation, TaskFields } from '../../src/domain/operation';
 import { applyOperation, type OperationResult } from '../../src/domain/reducer/applyOperation';
 import { getRequiredEventId } from '../../src/domain/reducer/completion';
+import type { Operation, TaskFields } from '../../src/domain/tasks/operation';
 import {
   createOperation,
   createTaskFields,

@@ -4,7 +4,7 @@ import { connectAdmin } from '../../dev/adminConnection';
 import { addSampleTasks } from '../../dev/sampleData/sampleList';
 import { createCodeEmail } from '../../functions/src/account/codeEmail';
 import { getEmailCodeReference } from '../../functions/src/account/emailCodes';
-import { HOUR_MS } from '../../src/domain/time';
+import { HOUR_MS } from '../../src/domain/dates/time';
 import { createAddress, getWrongCode } from '../support/accountEmail';
 import {
   continueWithEmail,

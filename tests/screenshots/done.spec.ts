@@ -4,7 +4,7 @@ import { connectAdmin } from '../../dev/adminConnection';
 import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
 import { addSampleHistory, addSampleTasks } from '../../dev/sampleData/sampleList';
 import { writeRecords } from '../../dev/sampleData/serverRecords';
-import { DAY_MS, HOUR_MS } from '../../src/domain/time';
+import { DAY_MS, HOUR_MS } from '../../src/domain/dates/time';
 import { openTab, seedList, test, type OpenDevice, type SeedOptions } from '../support/preview';
 import {
   captureOtherWidths,

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { INVITE_LIFETIME_MS } from '../../src/domain/inviteCode';
+import { INVITE_LIFETIME_MS } from '../../src/domain/members/inviteCode';
 import { createPair, createServerMember } from '../support/membershipServer';
 import { openInviteScreen, readInviteCode, submitCode } from '../support/pairing';
 import {

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { addSampleTasks } from '../../dev/sampleData/sampleList';
-import { DAY_MS } from '../../src/domain/time';
+import { DAY_MS } from '../../src/domain/dates/time';
 import { openTab, seedList, test, type SeedOptions } from '../support/preview';
 import {
   captureOtherWidths,

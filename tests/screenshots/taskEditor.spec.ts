@@ -4,7 +4,7 @@ import { connectAdmin } from '../../dev/adminConnection';
 import { createListBuilder } from '../../dev/sampleData/listBuilder';
 import { addSampleTasks } from '../../dev/sampleData/sampleList';
 import { writeRecords } from '../../dev/sampleData/serverRecords';
-import type { Task } from '../../src/domain/task';
+import type { Task } from '../../src/domain/tasks/task';
 import { getButton, getTaskRow, openTab, seedList, test } from '../support/preview';
 import {
   captureOtherWidths,

@@ -6,7 +6,7 @@ import { build } from 'esbuild';
 
 import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
 import { addSampleTasks } from '../../dev/sampleData/sampleList';
-import { DEFAULT_PROFILE } from '../../src/domain/member';
+import { DEFAULT_PROFILE } from '../../src/domain/members/member';
 import {
   DEFAULT_PREFERENCES,
   type Preferences,

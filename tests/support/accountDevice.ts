@@ -1,4 +1,4 @@
-import type { Account } from '../../src/domain/account';
+import type { Account } from '../../src/domain/account/account';
 import type { SignInPrompt, SignInResult } from '../../src/sync/accountSignIn';
 import { createClient } from '../../src/sync/client';
 import { createTaskFields } from './factories';

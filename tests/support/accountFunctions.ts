@@ -4,8 +4,8 @@ import { connectAdmin } from '../../dev/adminConnection';
 import type { EmailContent } from '../../functions/src/account/mailer';
 import { requestEmailCode } from '../../functions/src/account/requestEmailCode';
 import { verifyEmailCode } from '../../functions/src/account/verifyEmailCode';
-import type { AccountIntent } from '../../src/domain/account';
-import { extractEmailCode } from '../../src/domain/accountEmailCode';
+import type { AccountIntent } from '../../src/domain/account/account';
+import { extractEmailCode } from '../../src/domain/account/accountEmailCode';
 import type { ServerErrorDetails } from '../../src/domain/serverError';
 
 export function expectRefusal(request: Promise<unknown>, details: ServerErrorDetails) {

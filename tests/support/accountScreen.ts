@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { Account } from '../../src/domain/account';
+import type { Account } from '../../src/domain/account/account';
 import { MEMBER_ID } from './factories';
 import { advanceTime, pressByRole, pressTab, renderApp, type RenderOptions } from './renderApp';
 

@@ -1,7 +1,7 @@
-import { getActorRole } from '../../src/domain/assignee';
-import type { TaskFields } from '../../src/domain/operation';
-import type { Task } from '../../src/domain/task';
-import { MINUTE_MS } from '../../src/domain/time';
+import { MINUTE_MS } from '../../src/domain/dates/time';
+import { getActorRole } from '../../src/domain/members/assignee';
+import type { TaskFields } from '../../src/domain/tasks/operation';
+import type { Task } from '../../src/domain/tasks/task';
 import { selectMemberIds } from '../../src/store/taskSelectors';
 import { advanceClock, launchPair, type SyncDevice } from './syncDevice';
 

@@ -5,7 +5,7 @@ import { deleteApp, type FirebaseApp } from 'firebase/app';
 import { connectEmulators } from '../../dev/connectEmulators';
 import { LOOPBACK_HOST } from '../../dev/endpoints';
 import { createFakeCredential } from '../../dev/testLogins';
-import type { AccountIntent, ProviderName, SignInMethod } from '../../src/domain/account';
+import type { AccountIntent, ProviderName, SignInMethod } from '../../src/domain/account/account';
 import { createAccountApi, PROBE_SETTINGS } from '../../src/services/firebase/accountApi';
 import {
   continueWithProvider,

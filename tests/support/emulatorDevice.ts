@@ -5,10 +5,10 @@ import { inMemoryPersistence, updateCurrentUser } from 'firebase/auth';
 
 import { connectEmulators } from '../../dev/connectEmulators';
 import { FIRESTORE_PORT, LOOPBACK_HOST } from '../../dev/endpoints';
-import type { TaskFields } from '../../src/domain/operation';
+import { SECOND_MS } from '../../src/domain/dates/time';
 import { parseRepeatPhrase } from '../../src/domain/repeatPhrase';
-import { taskSchema, type Task } from '../../src/domain/task';
-import { SECOND_MS } from '../../src/domain/time';
+import type { TaskFields } from '../../src/domain/tasks/operation';
+import { taskSchema, type Task } from '../../src/domain/tasks/task';
 import { createAuthService } from '../../src/services/firebase/authService';
 import type { FirebaseConnection } from '../../src/services/firebase/connection';
 import { createListDatabase } from '../../src/services/firebase/listDatabase';

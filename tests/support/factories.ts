@@ -1,15 +1,15 @@
-import type { ChangeEvent } from '../../src/domain/changeEvent';
-import { DEFAULT_PROFILE, type Member } from '../../src/domain/member';
+import { DEFAULT_PROFILE, type Member } from '../../src/domain/members/member';
+import { applyOperation } from '../../src/domain/reducer/applyOperation';
+import type { OperationContext } from '../../src/domain/reducer/taskChange';
+import type { RepeatRule } from '../../src/domain/repeat/repeatRule';
+import type { ChangeEvent } from '../../src/domain/tasks/changeEvent';
 import {
   operationSchema,
   type Operation,
   type OperationOf,
   type TaskFields,
-} from '../../src/domain/operation';
-import { applyOperation } from '../../src/domain/reducer/applyOperation';
-import type { OperationContext } from '../../src/domain/reducer/taskChange';
-import type { RepeatRule } from '../../src/domain/repeatRule';
-import type { Task } from '../../src/domain/task';
+} from '../../src/domain/tasks/operation';
+import type { Task } from '../../src/domain/tasks/task';
 import { mergeRecords } from '../../src/store/cacheTransitions';
 import { createInitialListState, type ListState } from '../../src/store/listState';
 import { enqueueOperations } from '../../src/store/queueTransitions';

@@ -1,4 +1,4 @@
-import type { Account } from '../../src/domain/account';
+import type { Account } from '../../src/domain/account/account';
 import type { AccountApi, IdentityProvider, PendingSignIn } from '../../src/services/account';
 import type { FakeDevice } from './fakeDevice';
 

@@ -1,4 +1,4 @@
-import { COMPLETION_EVENT_KINDS } from '../../src/domain/changeEvent';
+import { COMPLETION_EVENT_KINDS } from '../../src/domain/tasks/changeEvent';
 import type { ListDatabase, MemberObserver, Observer } from '../../src/services/server';
 import type { FakeNetwork, ListenerName } from './fakeNetwork';
 import type { FakeServer } from './fakeServer';

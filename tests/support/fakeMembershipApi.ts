@@ -1,4 +1,4 @@
-import { INVITE_LIFETIME_MS } from '../../src/domain/inviteCode';
+import { INVITE_LIFETIME_MS } from '../../src/domain/members/inviteCode';
 import { ServerError, type ServerErrorDetails } from '../../src/domain/serverError';
 import { MEMBER_ID } from './factories';
 import type { FakeDevice } from './fakeDevice';

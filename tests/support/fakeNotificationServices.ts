@@ -1,4 +1,4 @@
-import type { NotificationPayload } from '../../src/domain/notificationPayload';
+import type { NotificationPayload } from '../../src/domain/notifications/notificationPayload';
 import type {
   PermissionState,
   PushSubscription,

@@ -1,10 +1,10 @@
-import type { ChangeEvent } from '../../src/domain/changeEvent';
-import { DEFAULT_PROFILE, type Member } from '../../src/domain/member';
-import type { Operation } from '../../src/domain/operation';
+import { DEFAULT_PROFILE, type Member } from '../../src/domain/members/member';
 import { getRequiredEventId } from '../../src/domain/reducer/completion';
 import { planCommit } from '../../src/domain/reducer/planCommit';
 import { ServerError } from '../../src/domain/serverError';
-import type { Task } from '../../src/domain/task';
+import type { ChangeEvent } from '../../src/domain/tasks/changeEvent';
+import type { Operation } from '../../src/domain/tasks/operation';
+import type { Task } from '../../src/domain/tasks/task';
 import type { CommitResult, ListRecords, Scope } from '../../src/services/server';
 
 export type FakeServer = ReturnType<typeof createFakeServer>;

@@ -16,8 +16,8 @@ import {
   listDocumentSchema,
   taskDocumentSchema,
 } from '../../src/domain/documents';
-import { memberSchema } from '../../src/domain/member';
-import type { MergeStrategy } from '../../src/domain/membershipRequests';
+import { memberSchema } from '../../src/domain/members/member';
+import type { MergeStrategy } from '../../src/domain/members/membershipRequests';
 import type { ServerErrorCode } from '../../src/domain/serverError';
 
 // Runs the membership handlers in this process against the emulators, so that a test controls

@@ -3,7 +3,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import { connectAdmin } from '../../dev/adminConnection';
 import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
 import { writeMember, writeRecords } from '../../dev/sampleData/serverRecords';
-import type { Member } from '../../src/domain/member';
+import type { Member } from '../../src/domain/members/member';
 import type { Preferences } from '../../src/domain/preferences';
 import { PREFERENCES_KEY } from '../../src/store/persistence/persistence';
 import { QUEUE_KEY } from '../../src/store/persistence/queueStorage';

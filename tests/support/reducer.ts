@@ -1,8 +1,8 @@
-import type { ChangeEvent } from '../../src/domain/changeEvent';
-import type { Operation } from '../../src/domain/operation';
 import { applyOperation } from '../../src/domain/reducer/applyOperation';
 import { getRequiredEventId } from '../../src/domain/reducer/completion';
-import type { Task } from '../../src/domain/task';
+import type { ChangeEvent } from '../../src/domain/tasks/changeEvent';
+import type { Operation } from '../../src/domain/tasks/operation';
+import type { Task } from '../../src/domain/tasks/task';
 import { createOperationContext, MEMBER_ID, PARTNER_ID } from './factories';
 
 type ActorOperation = Operation & { isByPartner?: boolean };

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 
 import { MAX_REPEAT_INTERVAL } from '../../src/domain/limits';
-import { repeatUnitSchema, type RepeatRule, type RepeatUnit } from '../../src/domain/repeatRule';
+import {
+  repeatUnitSchema,
+  type RepeatRule,
+  type RepeatUnit,
+} from '../../src/domain/repeat/repeatRule';
 
 export function createCalendarRule(interval: number, unit: RepeatUnit): RepeatRule {
   return { mode: 'calendar', unit, interval, weekdays: null };

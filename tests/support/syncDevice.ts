@@ -1,4 +1,4 @@
-import type { TaskFields } from '../../src/domain/operation';
+import type { TaskFields } from '../../src/domain/tasks/operation';
 import { selectDoneEntries } from '../../src/store/doneSelectors';
 import { createClient } from '../../src/sync/client';
 import { createTaskFields, LIST_ID, MEMBER_ID, NOW_MS, PARTNER_ID } from './factories';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { ListBuilder } from '../../dev/sampleData/listBuilder';
-import type { Task } from '../../src/domain/task';
+import type { Task } from '../../src/domain/tasks/task';
 import type { TaskCommands } from '../../src/store/taskCommands';
 import { advanceTime, pressByRole, pressTab, renderApp } from './renderApp';
 

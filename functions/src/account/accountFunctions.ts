@@ -5,7 +5,7 @@ import {
   deleteAccountRequestSchema,
   emailCodeRequestSchema,
   verifyEmailCodeRequestSchema,
-} from '../../../src/domain/accountRequests';
+} from '../../../src/domain/account/accountRequests';
 import { defineCallable, type CallableDependencies } from '../callable';
 import { deleteAccount } from './deleteAccount';
 import type { EmailCodeDependencies } from './emailCodes';

@@ -1,5 +1,5 @@
-import { EMAIL_CODE_LIFETIME_MS } from '../../../src/domain/accountEmailCode';
-import { MINUTE_MS } from '../../../src/domain/time';
+import { EMAIL_CODE_LIFETIME_MS } from '../../../src/domain/account/accountEmailCode';
+import { MINUTE_MS } from '../../../src/domain/dates/time';
 import type { EmailContent } from './mailer';
 
 const INSTRUCTION = `Enter it in the app to continue. It works once, and expires in ${EMAIL_CODE_LIFETIME_MS / MINUTE_MS} minutes.`;

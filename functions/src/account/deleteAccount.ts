@@ -1,4 +1,4 @@
-import type { DeleteAccountRequest } from '../../../src/domain/accountRequests';
+import type { DeleteAccountRequest } from '../../../src/domain/account/accountRequests';
 import { findAuthUser, isSavedAccount } from '../authUsers';
 import type { CallableDependencies } from '../callable';
 import { deleteMember } from '../membership/memberRemoval';

@@ -7,9 +7,9 @@ import {
   EMAIL_CODE_LENGTH,
   EMAIL_CODE_LIFETIME_MS,
   MAX_EMAIL_CODE_ATTEMPT_COUNT,
-} from '../../../src/domain/accountEmailCode';
+} from '../../../src/domain/account/accountEmailCode';
+import { timestampSchema } from '../../../src/domain/dates/time';
 import { ServerError, type ServerErrorDetails } from '../../../src/domain/serverError';
-import { timestampSchema } from '../../../src/domain/time';
 import { runInTransaction, type DatabaseDependencies } from '../transactionContext';
 
 export interface EmailCodeDependencies extends DatabaseDependencies {

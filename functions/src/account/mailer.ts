@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 
-import { SECOND_MS } from '../../../src/domain/time';
+import { SECOND_MS } from '../../../src/domain/dates/time';
 
 export interface EmailContent {
   subject: string;

@@ -1,6 +1,6 @@
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { memberSchema } from '../../../src/domain/member';
+import { memberSchema } from '../../../src/domain/members/member';
 
 /**
  * Removes a member's new push token from the members who held it earlier. A phone that signs out

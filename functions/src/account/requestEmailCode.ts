@@ -1,6 +1,6 @@
-import { EMAIL_CODE_RESEND_DELAY_MS } from '../../../src/domain/accountEmailCode';
-import type { EmailCodeRequest } from '../../../src/domain/accountRequests';
-import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
+import { EMAIL_CODE_RESEND_DELAY_MS } from '../../../src/domain/account/accountEmailCode';
+import type { EmailCodeRequest } from '../../../src/domain/account/accountRequests';
+import { DAY_MS, HOUR_MS } from '../../../src/domain/dates/time';
 import type { Caller } from '../callable';
 import { consumeRateLimits, type RateLimit } from '../rateLimiter';
 import { createCodeEmail } from './codeEmail';

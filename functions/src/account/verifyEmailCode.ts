@@ -3,7 +3,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type {
   EmailVerification,
   VerifyEmailCodeRequest,
-} from '../../../src/domain/accountRequests';
+} from '../../../src/domain/account/accountRequests';
 import { attachAddress, findAddressOwnerId } from './accountAddresses';
 import { checkCode, type EmailCodeDependencies } from './emailCodes';
 

@@ -1,5 +1,5 @@
-import { spellInviteCode } from '../../../src/domain/inviteCode';
 import { APP_URL_PREFIX } from '../../../src/domain/links';
+import { spellInviteCode } from '../../../src/domain/members/inviteCode';
 import { BUNDLE_ID, type LinkSettings } from './linkSettings';
 import { renderPageHeader, type Page } from './pageLayout';
 

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { onRequest, type HttpsFunction } from 'firebase-functions/https';
 
-import { inviteCodeInputSchema } from '../../../src/domain/inviteCode';
+import { inviteCodeInputSchema } from '../../../src/domain/members/inviteCode';
 import { createAppleAssociation, createAssetLinks } from './associationFiles';
 import { createJoinPage, NOT_FOUND_PAGE } from './joinPage';
 import type { LinkDependencies, LinkSettings } from './linkSettings';

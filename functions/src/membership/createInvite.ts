@@ -1,13 +1,13 @@
 import { randomInt } from 'node:crypto';
 
+import { DAY_MS } from '../../../src/domain/dates/time';
 import {
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
   INVITE_LIFETIME_MS,
-} from '../../../src/domain/inviteCode';
-import type { CreateInviteRequest, Invite } from '../../../src/domain/membershipRequests';
+} from '../../../src/domain/members/inviteCode';
+import type { CreateInviteRequest, Invite } from '../../../src/domain/members/membershipRequests';
 import { ServerError } from '../../../src/domain/serverError';
-import { DAY_MS } from '../../../src/domain/time';
 import { getInviteCollection } from '../references';
 import {
   runInTransaction,

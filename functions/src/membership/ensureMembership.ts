@@ -1,6 +1,6 @@
 import type { UserRecord } from 'firebase-admin/auth';
 
-import { DEFAULT_PROFILE, type Member } from '../../../src/domain/member';
+import { DEFAULT_PROFILE, type Member } from '../../../src/domain/members/member';
 import { isSavedAccount, readAuthUser } from '../authUsers';
 import type { CallableDependencies } from '../callable';
 import { getMemberReference } from '../references';

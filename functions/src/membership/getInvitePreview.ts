@@ -1,4 +1,7 @@
-import type { InvitePreview, InvitePreviewRequest } from '../../../src/domain/membershipRequests';
+import type {
+  InvitePreview,
+  InvitePreviewRequest,
+} from '../../../src/domain/members/membershipRequests';
 import type { Caller } from '../callable';
 import { runInTransaction, type DatabaseDependencies } from '../transactionContext';
 import { limitFailedCodes, validateInvite } from './inviteValidation';

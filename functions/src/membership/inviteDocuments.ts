@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { inviteSchema } from '../../../src/domain/membershipRequests';
-import { timestampSchema } from '../../../src/domain/time';
+import { timestampSchema } from '../../../src/domain/dates/time';
+import { inviteSchema } from '../../../src/domain/members/membershipRequests';
 import { getInviteCollection } from '../references';
 import type { TransactionContext } from '../transactionContext';
 

@@ -1,13 +1,13 @@
 import * as logger from 'firebase-functions/logger';
 
+import { MINUTE_MS } from '../../../src/domain/dates/time';
 import type { ListDocument } from '../../../src/domain/documents';
-import { inviteCodeInputSchema } from '../../../src/domain/inviteCode';
+import { inviteCodeInputSchema } from '../../../src/domain/members/inviteCode';
 import {
   getServerErrorCode,
   ServerError,
   type ServerErrorCode,
 } from '../../../src/domain/serverError';
-import { MINUTE_MS } from '../../../src/domain/time';
 import type { Caller } from '../callable';
 import { consumeRateLimits } from '../rateLimiter';
 import type { DatabaseDependencies, TransactionContext } from '../transactionContext';

@@ -1,5 +1,5 @@
-import type { Member } from '../../../src/domain/member';
-import type { JoinListRequest } from '../../../src/domain/membershipRequests';
+import type { Member } from '../../../src/domain/members/member';
+import type { JoinListRequest } from '../../../src/domain/members/membershipRequests';
 import { ServerError } from '../../../src/domain/serverError';
 import type { ListRecords } from '../../../src/services/server';
 import type { Caller } from '../callable';

@@ -1,6 +1,6 @@
-import { EITHER } from '../../../src/domain/assignee';
-import type { Member } from '../../../src/domain/member';
-import type { LeaveListRequest } from '../../../src/domain/membershipRequests';
+import { EITHER } from '../../../src/domain/members/assignee';
+import type { Member } from '../../../src/domain/members/member';
+import type { LeaveListRequest } from '../../../src/domain/members/membershipRequests';
 import type { ListRecords } from '../../../src/services/server';
 import {
   runInTransaction,

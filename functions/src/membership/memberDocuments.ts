@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { listDocumentSchema, type ListDocument } from '../../../src/domain/documents';
-import { memberSchema, type Member } from '../../../src/domain/member';
+import { memberSchema, type Member } from '../../../src/domain/members/member';
 import { ServerError } from '../../../src/domain/serverError';
 import { getListReference, getMemberReference } from '../references';
 import type { TransactionContext } from '../transactionContext';

@@ -1,7 +1,7 @@
 import { FieldValue, Filter, type Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { EITHER } from '../../../src/domain/assignee';
+import { EITHER } from '../../../src/domain/members/assignee';
 import {
   getEventCollection,
   getListReference,

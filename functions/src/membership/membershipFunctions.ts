@@ -5,7 +5,7 @@ import {
   invitePreviewRequestSchema,
   joinListRequestSchema,
   leaveListRequestSchema,
-} from '../../../src/domain/membershipRequests';
+} from '../../../src/domain/members/membershipRequests';
 import type { MembershipApi } from '../../../src/services/server';
 import { defineCallable, type Callable, type CallableDependencies } from '../callable';
 import { createInvite } from './createInvite';

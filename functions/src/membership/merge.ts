@@ -3,7 +3,7 @@ import type { CollectionReference, DocumentSnapshot, Transaction } from 'firebas
 import { taskDocumentSchema } from '../../../src/domain/documents';
 import { MAX_OPEN_TASK_COUNT } from '../../../src/domain/limits';
 import { ServerError } from '../../../src/domain/serverError';
-import type { Task } from '../../../src/domain/task';
+import type { Task } from '../../../src/domain/tasks/task';
 import type { ListRecords } from '../../../src/services/server';
 import { getEventCollection, getTaskCollection } from '../references';
 import type { TransactionContext } from '../transactionContext';

@@ -2,11 +2,11 @@ import { FieldValue, Timestamp, type DocumentSnapshot } from 'firebase-admin/fir
 import * as logger from 'firebase-functions/logger';
 import type { z } from 'zod';
 
-import { COMPLETION_EVENT_KINDS } from '../../../src/domain/changeEvent';
-import { getCompletions } from '../../../src/domain/completionHistory';
+import { DAY_MS } from '../../../src/domain/dates/time';
 import { eventDocumentSchema, taskDocumentSchema } from '../../../src/domain/documents';
+import { getCompletions } from '../../../src/domain/history/completionHistory';
 import { HISTORY_DAY_COUNT } from '../../../src/domain/limits';
-import { DAY_MS } from '../../../src/domain/time';
+import { COMPLETION_EVENT_KINDS } from '../../../src/domain/tasks/changeEvent';
 import type { ListRecords } from '../../../src/services/server';
 import { getEventCollection, getTaskCollection } from '../references';
 import type { TransactionContext } from '../transactionContext';

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { Notification, Provider, type ProviderOptions } from '@parse/node-apn';
 
-import { SECOND_MS } from '../../../src/domain/time';
+import { SECOND_MS } from '../../../src/domain/dates/time';
 import { PUSH_TTL_MS, type PushContent, type PushTransport } from './notifier';
 
 /** The reasons of a 410 response, and of a 400 for a malformed or other-environment token. */

@@ -1,12 +1,12 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { ChangeEvent } from '../../../src/domain/changeEvent';
 import { taskDocumentSchema } from '../../../src/domain/documents';
-import { memberSchema, type Member } from '../../../src/domain/member';
+import { memberSchema, type Member } from '../../../src/domain/members/member';
 import {
   notificationKindSchema,
   type NotificationKind,
-} from '../../../src/domain/notificationPayload';
+} from '../../../src/domain/notifications/notificationPayload';
+import type { ChangeEvent } from '../../../src/domain/tasks/changeEvent';
 import { getTaskCollection } from '../references';
 import type { DatabaseDependencies } from '../transactionContext';
 import { cancelAlertCooldown, claimDelivery, startAlertCooldown } from './deliveryRecords';

@@ -1,8 +1,8 @@
 import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import type { ChangeEvent } from '../../../src/domain/changeEvent';
-import { DAY_MS, MINUTE_MS, timestampSchema } from '../../../src/domain/time';
+import { DAY_MS, MINUTE_MS, timestampSchema } from '../../../src/domain/dates/time';
+import type { ChangeEvent } from '../../../src/domain/tasks/changeEvent';
 
 const DELIVERIES_COLLECTION = 'deliveries';
 const ALERT_COOLDOWNS_COLLECTION = 'quietWindows';

@@ -1,10 +1,10 @@
 import { Filter, type Firestore } from 'firebase-admin/firestore';
 
-import type { ChangeEvent } from '../../../src/domain/changeEvent';
-import { getCompletions } from '../../../src/domain/completionHistory';
 import { eventDocumentSchema } from '../../../src/domain/documents';
-import type { Member } from '../../../src/domain/member';
-import type { Task } from '../../../src/domain/task';
+import { getCompletions } from '../../../src/domain/history/completionHistory';
+import type { Member } from '../../../src/domain/members/member';
+import type { ChangeEvent } from '../../../src/domain/tasks/changeEvent';
+import type { Task } from '../../../src/domain/tasks/task';
 import { getEventCollection } from '../references';
 
 /** Resolves to whether Done lists `event`: it is neither superseded nor undone. */

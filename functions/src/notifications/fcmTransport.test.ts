@@ -1,6 +1,6 @@
 import { FirebaseMessagingError } from 'firebase-admin/messaging';
 
-import { DAY_MS } from '../../../src/domain/time';
+import { DAY_MS } from '../../../src/domain/dates/time';
 import { PUSH_CONTENT } from '../../../tests/support/pushContent';
 import { createFcmTransport } from './fcmTransport';
 

@@ -4,7 +4,10 @@ import {
   type TokenMessage,
 } from 'firebase-admin/messaging';
 
-import { getChannelId, WIDGET_REFRESH_KIND } from '../../../src/domain/notificationPayload';
+import {
+  getChannelId,
+  WIDGET_REFRESH_KIND,
+} from '../../../src/domain/notifications/notificationPayload';
 import { PUSH_TTL_MS, type AndroidTransport, type PushContent, type SendResult } from './notifier';
 
 function isInvalidTokenError(error: unknown): boolean {

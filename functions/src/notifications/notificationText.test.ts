@@ -1,4 +1,4 @@
-import { DEFAULT_DISPLAY_NAME } from '../../../src/domain/member';
+import { DEFAULT_DISPLAY_NAME } from '../../../src/domain/members/member';
 import { getNotificationText } from './notificationText';
 
 const EVENT = { actor: 'sam', assignee: 'either', title: 'Buy milk' };

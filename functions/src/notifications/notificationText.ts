@@ -1,7 +1,7 @@
-import { EITHER } from '../../../src/domain/assignee';
-import type { ChangeEvent } from '../../../src/domain/changeEvent';
-import { DEFAULT_DISPLAY_NAME } from '../../../src/domain/member';
-import type { NotificationKind } from '../../../src/domain/notificationPayload';
+import { EITHER } from '../../../src/domain/members/assignee';
+import { DEFAULT_DISPLAY_NAME } from '../../../src/domain/members/member';
+import type { NotificationKind } from '../../../src/domain/notifications/notificationPayload';
+import type { ChangeEvent } from '../../../src/domain/tasks/changeEvent';
 
 type DescribedEvent = Pick<ChangeEvent, 'actor' | 'assignee' | 'title'>;
 

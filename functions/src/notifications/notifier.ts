@@ -1,8 +1,11 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { memberSchema, type Member } from '../../../src/domain/member';
-import type { NotificationKind, TaskPayload } from '../../../src/domain/notificationPayload';
-import { DAY_MS } from '../../../src/domain/time';
+import { DAY_MS } from '../../../src/domain/dates/time';
+import { memberSchema, type Member } from '../../../src/domain/members/member';
+import type {
+  NotificationKind,
+  TaskPayload,
+} from '../../../src/domain/notifications/notificationPayload';
 import { getMemberReference } from '../references';
 
 /** How long FCM and APNs hold a push for a phone that is offline. */

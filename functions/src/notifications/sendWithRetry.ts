@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import * as logger from 'firebase-functions/logger';
 
-import { SECOND_MS } from '../../../src/domain/time';
+import { SECOND_MS } from '../../../src/domain/dates/time';
 
 export const RETRY_DELAYS_MS = [1 * SECOND_MS, 4 * SECOND_MS];
 

@@ -7,7 +7,7 @@ import {
 import * as logger from 'firebase-functions/logger';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
-import { DAY_MS } from '../../../src/domain/time';
+import { DAY_MS } from '../../../src/domain/dates/time';
 import type { DatabaseDependencies } from '../transactionContext';
 
 export const DELETED_TASK_RETENTION_DAYS = 30;

@@ -9,7 +9,7 @@ import {
 } from '../../../tests/support/factories';
 import { applyOperations } from '../../../tests/support/reducer';
 import { createWeekdayRule } from '../../../tests/support/repeatRules';
-import type { OperationOf, TaskFields } from '../operation';
+import type { OperationOf, TaskFields } from '../tasks/operation';
 import { applyOperation } from './applyOperation';
 import { getOperationTime } from './operationTime';
 import { planCommit } from './planCommit';

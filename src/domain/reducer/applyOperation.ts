@@ -1,7 +1,7 @@
-import { getAssigneeRole, resolveAssignee } from '../assignee';
-import type { ChangeEvent } from '../changeEvent';
-import type { Operation } from '../operation';
-import { isRecurring, type Task } from '../task';
+import { getAssigneeRole, resolveAssignee } from '../members/assignee';
+import type { ChangeEvent } from '../tasks/changeEvent';
+import type { Operation } from '../tasks/operation';
+import { isRecurring, type Task } from '../tasks/task';
 import { getCompleteChange, getUncompleteChange } from './completion';
 import { createInitialTask, getDeleteChange, getEditChange, getRestoreChange } from './editing';
 import { getPostponeChange, getSkipChange, getUnskipChange } from './rescheduling';

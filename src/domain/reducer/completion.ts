@@ -1,10 +1,10 @@
-import { EITHER } from '../assignee';
-import type { CompletionSnapshot } from '../changeEvent';
-import { getLaterDate } from '../localDate';
-import type { Operation, OperationOf } from '../operation';
+import { getLaterDate } from '../dates/localDate';
+import type { LocalDate } from '../dates/time';
+import { EITHER } from '../members/assignee';
 import { getNextDueDate } from '../recurrence';
-import { getSchedule, isRecurring, type Task } from '../task';
-import type { LocalDate } from '../time';
+import type { CompletionSnapshot } from '../tasks/changeEvent';
+import type { Operation, OperationOf } from '../tasks/operation';
+import { getSchedule, isRecurring, type Task } from '../tasks/task';
 import type { OperationContext, TaskChange } from './taskChange';
 
 type Completion = OperationOf<'complete'>;

@@ -5,7 +5,7 @@ import {
   createWeekdayRule,
   WEEKLY_RULE,
 } from '../../../tests/support/repeatRules';
-import type { TaskFields } from '../operation';
+import type { TaskFields } from '../tasks/operation';
 
 const FRIDAY_RULE = createWeekdayRule([5]);
 const { task: upcomingTask } = applyOperations(

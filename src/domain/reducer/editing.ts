@@ -1,8 +1,8 @@
-import { resolveAssignee } from '../assignee';
-import type { OperationOf, TaskFields } from '../operation';
+import { resolveAssignee } from '../members/assignee';
 import { isSameRepeatRule } from '../recurrence';
-import type { RepeatRule } from '../repeatRule';
-import { getRepeatRule, type Task } from '../task';
+import type { RepeatRule } from '../repeat/repeatRule';
+import type { OperationOf, TaskFields } from '../tasks/operation';
+import { getRepeatRule, type Task } from '../tasks/task';
 import { createSchedule, getChangedSchedule, getScheduleFields } from './scheduleFields';
 import { NO_COMPLETION, type OperationContext, type TaskChange } from './taskChange';
 

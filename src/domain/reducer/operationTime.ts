@@ -1,5 +1,5 @@
-import type { Operation } from '../operation';
-import type { Task } from '../task';
+import type { Operation } from '../tasks/operation';
+import type { Task } from '../tasks/task';
 import { getChangedFieldNames, getStatusUpdatedAt } from './editing';
 
 /** Returns the time of the latest value of `task` that `operation` replaces. */

@@ -1,6 +1,6 @@
-import type { ChangeEvent } from '../changeEvent';
-import type { Operation } from '../operation';
-import type { Task } from '../task';
+import type { ChangeEvent } from '../tasks/changeEvent';
+import type { Operation } from '../tasks/operation';
+import type { Task } from '../tasks/task';
 import { applyOperation, type OperationResult } from './applyOperation';
 import type { OperationContext } from './taskChange';
 

@@ -1,7 +1,7 @@
-import { getLaterDate } from '../localDate';
-import type { OperationOf } from '../operation';
+import { getLaterDate } from '../dates/localDate';
 import { getNextDueDate } from '../recurrence';
-import { getSchedule, type Task } from '../task';
+import type { OperationOf } from '../tasks/operation';
+import { getSchedule, type Task } from '../tasks/task';
 import type { TaskChange } from './taskChange';
 
 export function getSkipChange(task: Task, operation: OperationOf<'skip'>): TaskChange | null {

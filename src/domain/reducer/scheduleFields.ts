@@ -1,8 +1,8 @@
-import { getLaterDate } from '../localDate';
+import { getLaterDate } from '../dates/localDate';
+import type { LocalDate } from '../dates/time';
 import { getAnchorDate, getNextDueDate } from '../recurrence';
-import type { RepeatRule } from '../repeatRule';
-import { getEffectiveDueDate, type Schedule, type Task } from '../task';
-import type { LocalDate } from '../time';
+import type { RepeatRule } from '../repeat/repeatRule';
+import { getEffectiveDueDate, type Schedule, type Task } from '../tasks/task';
 
 type ScheduleFields = Pick<
   Task,

@@ -1,6 +1,6 @@
-import type { MemberIds } from '../assignee';
-import type { ChangeEvent, ChangeEventKind } from '../changeEvent';
-import type { Task, TimestampedField } from '../task';
+import type { MemberIds } from '../members/assignee';
+import type { ChangeEvent, ChangeEventKind } from '../tasks/changeEvent';
+import type { Task, TimestampedField } from '../tasks/task';
 
 export interface OperationContext extends MemberIds {
   listId: string;

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
 import { TextField } from '../../components/TextField';
-import { EMAIL_CODE_LENGTH, emailAddressSchema } from '../../domain/accountEmailCode';
+import { EMAIL_CODE_LENGTH, emailAddressSchema } from '../../domain/account/accountEmailCode';
 import { createActionButton } from './createActionButton';
 import type { SignInFlowState } from './useSignInFlow';
 

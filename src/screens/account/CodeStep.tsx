@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
-import { EMAIL_CODE_LENGTH, extractEmailCode } from '../../domain/accountEmailCode';
+import { EMAIL_CODE_LENGTH, extractEmailCode } from '../../domain/account/accountEmailCode';
 import type { ServerErrorCode } from '../../domain/serverError';
 import { useTheme } from '../../theme/useTheme';
 import { FailureMessage } from './FailureMessage';

@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { SIGN_IN_METHOD_LABELS, type SignInMethod } from '../../domain/account';
+import { SIGN_IN_METHOD_LABELS, type SignInMethod } from '../../domain/account/account';
 import { PROVIDER_BUTTON_COLORS } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
 import { ProviderLogo } from './ProviderLogo';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { ProviderName } from '../../domain/account';
+import type { ProviderName } from '../../domain/account/account';
 import { GOOGLE_LOGO_COLORS } from '../../theme/colors';
 
 const APPLE_PATH = [

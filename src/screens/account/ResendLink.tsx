@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
-import { SECOND_MS } from '../../domain/time';
+import { SECOND_MS } from '../../domain/dates/time';
 import { useServices } from '../../hooks/useApp';
 
 interface ResendLinkProps {

@@ -8,7 +8,7 @@ import { IconTile } from '../../components/IconTile';
 import { LinkRow } from '../../components/LinkRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
-import { SIGN_IN_METHOD_LABELS, type Account } from '../../domain/account';
+import { SIGN_IN_METHOD_LABELS, type Account } from '../../domain/account/account';
 import { useTheme } from '../../theme/useTheme';
 import { ProviderLogo } from './ProviderLogo';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
-import { formatCount } from '../../domain/pluralize';
+import { formatCount } from '../../domain/text/pluralize';
 import { useListState } from '../../hooks/useApp';
 import { usePartnerName } from '../../hooks/useMembers';
 import {

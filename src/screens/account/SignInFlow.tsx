@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { TextLink } from '../../components/TextLink';
-import type { AccountIntent } from '../../domain/account';
+import type { AccountIntent } from '../../domain/account/account';
 import { useListState } from '../../hooks/useApp';
 import { selectHasLostCredentials } from '../../store/syncSelectors';
 import { AddressStep } from './AddressStep';

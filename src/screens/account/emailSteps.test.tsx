@@ -7,9 +7,9 @@ import {
   submitAddress,
 } from '../../../tests/support/accountScreen';
 import { advanceTime, pressByRole } from '../../../tests/support/renderApp';
-import { EMAIL_CODE_RESEND_DELAY_MS } from '../../domain/accountEmailCode';
+import { EMAIL_CODE_RESEND_DELAY_MS } from '../../domain/account/accountEmailCode';
+import { MINUTE_MS, SECOND_MS } from '../../domain/dates/time';
 import { ServerError, type ServerErrorDetails } from '../../domain/serverError';
-import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 
 async function renderCodeStep() {
   const app = await renderAccount();

@@ -1,7 +1,7 @@
 import type { ButtonProps } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
-import { SIGN_IN_METHOD_LABELS } from '../../domain/account';
-import { formatCount } from '../../domain/pluralize';
+import { SIGN_IN_METHOD_LABELS } from '../../domain/account/account';
+import { formatCount } from '../../domain/text/pluralize';
 import type {
   IdentityPrompt,
   ListPrompt,

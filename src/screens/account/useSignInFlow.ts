@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { AccountIntent, ProviderName } from '../../domain/account';
-import { EMAIL_CODE_RESEND_DELAY_MS } from '../../domain/accountEmailCode';
-import type { MergeStrategy } from '../../domain/membershipRequests';
+import type { AccountIntent, ProviderName } from '../../domain/account/account';
+import { EMAIL_CODE_RESEND_DELAY_MS } from '../../domain/account/accountEmailCode';
+import type { MergeStrategy } from '../../domain/members/membershipRequests';
 import { useFeedback, useServices } from '../../hooks/useApp';
 import type { AccountContext } from '../../sync/accountSession';
 import {

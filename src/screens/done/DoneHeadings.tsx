@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TabHeader } from '../../components/TabHeader';
-import { formatDayHeading } from '../../domain/dateLabel';
+import { formatDayHeading } from '../../domain/dates/dateLabel';
+import type { LocalDate } from '../../domain/dates/time';
 import { HISTORY_DAY_COUNT } from '../../domain/limits';
-import type { LocalDate } from '../../domain/time';
 import { useToday } from '../../hooks/useCalendar';
 import { ListSectionLabel } from '../shared/ListSectionLabel';
 import { WeekCard } from './WeekCard';

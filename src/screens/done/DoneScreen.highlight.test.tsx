@@ -5,8 +5,8 @@ import type { ListBuilder } from '../../../dev/sampleData/listBuilder';
 import { finishRowAnimations } from '../../../tests/support/listScreen';
 import { advanceTime, getTask, pressByRole, renderApp } from '../../../tests/support/renderApp';
 import { HIGHLIGHT_DURATION_MS } from '../../components/RowHighlight';
+import { DAY_MS, HOUR_MS } from '../../domain/dates/time';
 import { APP_URL_PREFIX } from '../../domain/links';
-import { DAY_MS, HOUR_MS } from '../../domain/time';
 import { DoneRow } from './DoneRow';
 
 const TITLE = 'Feed the cat';

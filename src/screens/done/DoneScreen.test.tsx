@@ -4,7 +4,7 @@ import type { ListBuilder } from '../../../dev/sampleData/listBuilder';
 import { PARTNER_ID } from '../../../tests/support/factories';
 import { finishRowAnimations } from '../../../tests/support/listScreen';
 import { getTask, renderTab } from '../../../tests/support/renderApp';
-import { DAY_MS, HOUR_MS } from '../../domain/time';
+import { DAY_MS, HOUR_MS } from '../../domain/dates/time';
 
 function addCompletions(builder: ListBuilder) {
   const ageMs = 40 * DAY_MS;

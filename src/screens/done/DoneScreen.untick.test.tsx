@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ListBuilder } from '../../../dev/sampleData/listBuilder';
 import { finishRowAnimations } from '../../../tests/support/listScreen';
 import { advanceTime, getTask, pressByRole, renderTab } from '../../../tests/support/renderApp';
-import { DAY_MS, HOUR_MS } from '../../domain/time';
+import { DAY_MS, HOUR_MS } from '../../domain/dates/time';
 import { DOUBLE_TAP_INTERVAL_MS } from './useDoubleTapGuard';
 
 function addTwoCompletions(builder: ListBuilder) {

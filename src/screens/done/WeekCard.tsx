@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { getActorLabel } from '../../domain/memberLabel';
-import { describeWeek, formatWeekTotal, type WeekSummary } from '../../domain/weekSummary';
+import { describeWeek, formatWeekTotal, type WeekSummary } from '../../domain/history/weekSummary';
+import { getActorLabel } from '../../domain/members/memberLabel';
 import { useListState } from '../../hooks/useApp';
 import { usePartnerName } from '../../hooks/useMembers';
 import { selectWeekSummary } from '../../store/weekSelectors';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import type { ActorRole } from '../../domain/assignee';
-import { formatLongDate } from '../../domain/dateLabel';
-import type { DaySummary, WeekSummary } from '../../domain/weekSummary';
+import { formatLongDate } from '../../domain/dates/dateLabel';
+import type { DaySummary, WeekSummary } from '../../domain/history/weekSummary';
+import type { ActorRole } from '../../domain/members/assignee';
 import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/typography';
 import {
   BAR_HEIGHT_PX,

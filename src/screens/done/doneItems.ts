@@ -1,6 +1,6 @@
 import { createSelector } from 'reselect';
 
-import type { LocalDate } from '../../domain/time';
+import type { LocalDate } from '../../domain/dates/time';
 import { selectDoneEntries, type DoneEntry } from '../../store/doneSelectors';
 
 export type DoneItem = { type: 'heading'; date: LocalDate } | { type: 'entry'; entry: DoneEntry };

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { spellInviteCode } from '../../domain/inviteCode';
+import { spellInviteCode } from '../../domain/members/inviteCode';
 import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/typography';
 
 interface CodeTilesProps {

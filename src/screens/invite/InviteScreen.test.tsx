@@ -4,8 +4,8 @@ import { LIST_ID, MEMBER_ID, NOW_MS, PARTNER_ID } from '../../../tests/support/f
 import { createRefusal, OWN_CODE } from '../../../tests/support/fakeMembershipApi';
 import { renderInviteScreen, renderMembershipApp } from '../../../tests/support/inviteScreen';
 import { advanceTime, pressByRole, pressTab } from '../../../tests/support/renderApp';
-import { DEFAULT_DISPLAY_NAME } from '../../domain/member';
-import { DAY_MS, HOUR_MS, SECOND_MS } from '../../domain/time';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../domain/dates/time';
+import { DEFAULT_DISPLAY_NAME } from '../../domain/members/member';
 import { COPIED_DURATION_MS } from './ShareButtons';
 
 const CODE_LABEL = 'Your code: K, 7, M, Q, 4, X';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { SectionLabel } from '../../components/SectionLabel';
 import { StackScreen } from '../../components/StackScreen';
-import { DEFAULT_DISPLAY_NAME } from '../../domain/member';
+import { DEFAULT_DISPLAY_NAME } from '../../domain/members/member';
 import { useDisplayName, usePartnerName } from '../../hooks/useMembers';
 import type { StackRouteProps } from '../../navigation/routes';
 import { LeaveListSheet } from '../shared/LeaveListSheet';

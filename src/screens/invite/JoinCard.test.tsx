@@ -7,7 +7,7 @@ import {
   submitCode,
 } from '../../../tests/support/inviteScreen';
 import { pressByRole } from '../../../tests/support/renderApp';
-import { formatInviteMessage } from '../../domain/inviteCode';
+import { formatInviteMessage } from '../../domain/members/inviteCode';
 import type { ServerErrorCode } from '../../domain/serverError';
 
 function getCodeField() {

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { CodeField } from '../../components/CodeField';
 import { InlineError } from '../../components/InlineError';
 import { Text } from '../../components/Text';
-import { inviteCodeInputSchema, parseCodeDraft } from '../../domain/inviteCode';
+import { inviteCodeInputSchema, parseCodeDraft } from '../../domain/members/inviteCode';
 import { MergeSheet } from './MergeSheet';
 import { useJoin } from './useJoin';
 

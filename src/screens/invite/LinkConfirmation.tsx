@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
 import { RowGroup } from '../../components/RowGroup';
-import { DEFAULT_DISPLAY_NAME } from '../../domain/member';
+import { DEFAULT_DISPLAY_NAME } from '../../domain/members/member';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDisplayName } from '../../hooks/useMembers';
 import { DisplayNameField } from '../shared/DisplayNameField';

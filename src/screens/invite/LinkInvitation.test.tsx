@@ -10,7 +10,7 @@ import {
 } from '../../../tests/support/fakeMembershipApi';
 import { renderInviteScreen, renderMembershipApp } from '../../../tests/support/inviteScreen';
 import { advanceTime, pressByRole } from '../../../tests/support/renderApp';
-import { DEFAULT_DISPLAY_NAME } from '../../domain/member';
+import { DEFAULT_DISPLAY_NAME } from '../../domain/members/member';
 
 jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(() => null),

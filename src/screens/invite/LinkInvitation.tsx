@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconTile } from '../../components/IconTile';
 import { RowGroup } from '../../components/RowGroup';
 import { Skeleton } from '../../components/Skeleton';
-import type { InvitePreview } from '../../domain/membershipRequests';
+import type { InvitePreview } from '../../domain/members/membershipRequests';
 import type { ServerErrorCode } from '../../domain/serverError';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useListState } from '../../hooks/useApp';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { formatCount } from '../../domain/pluralize';
+import { formatCount } from '../../domain/text/pluralize';
 import type { JoinFlow } from './useJoin';
 
 function getTitle(openTaskCount: number): string {

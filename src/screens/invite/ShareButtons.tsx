@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineError';
-import { formatInviteMessage } from '../../domain/inviteCode';
-import { SECOND_MS } from '../../domain/time';
+import { SECOND_MS } from '../../domain/dates/time';
+import { formatInviteMessage } from '../../domain/members/inviteCode';
 import { useFeedback, useServices } from '../../hooks/useApp';
 
 export const COPIED_DURATION_MS = 4 * SECOND_MS;

@@ -1,7 +1,7 @@
 import { useState, useSyncExternalStore } from 'react';
 
-import { formatInviteExpiry, INVITE_LIFETIME_MS } from '../../domain/inviteCode';
-import { HOUR_MS, SECOND_MS } from '../../domain/time';
+import { HOUR_MS, SECOND_MS } from '../../domain/dates/time';
+import { formatInviteExpiry, INVITE_LIFETIME_MS } from '../../domain/members/inviteCode';
 import { useServices } from '../../hooks/useApp';
 import type { Unsubscribe } from '../../services/platform';
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { spellInviteCode } from '../../domain/inviteCode';
-import type { Invite } from '../../domain/membershipRequests';
+import { spellInviteCode } from '../../domain/members/inviteCode';
+import type { Invite } from '../../domain/members/membershipRequests';
 import { useFeedback, useListState } from '../../hooks/useApp';
 import { fetchInvite } from '../../sync/membershipFlows';
 import { useServerAction, type ActionFailure } from '../shared/useServerAction';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { MergeStrategy } from '../../domain/membershipRequests';
+import type { MergeStrategy } from '../../domain/members/membershipRequests';
 import { useServices } from '../../hooks/useApp';
 import { joinList, requestJoin, type MergePrompt } from '../../sync/membershipFlows';
 import { useServerAction } from '../shared/useServerAction';

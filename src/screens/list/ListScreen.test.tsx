@@ -10,8 +10,8 @@ import {
   typeDraft,
 } from '../../../tests/support/listScreen';
 import { advanceTime, getTask, pressByRole, renderApp } from '../../../tests/support/renderApp';
+import { DAY_MS, SECOND_MS } from '../../domain/dates/time';
 import { ServerError } from '../../domain/serverError';
-import { DAY_MS, SECOND_MS } from '../../domain/time';
 
 const FILTER_CHIP = /Show only mine and Either/;
 

@@ -1,4 +1,4 @@
-import { assigneeRoleSchema, type AssigneeRole } from '../../domain/assignee';
+import { assigneeRoleSchema, type AssigneeRole } from '../../domain/members/assignee';
 import type { TaskSections } from '../../store/taskSelectors';
 
 // An item of the List is a key: an AssigneeRole for a section heading, or else a task id.

@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import type { AssigneeRole } from '../../domain/assignee';
-import { describeAssignee } from '../../domain/memberLabel';
-import { formatCount } from '../../domain/pluralize';
+import type { AssigneeRole } from '../../domain/members/assignee';
+import { describeAssignee } from '../../domain/members/memberLabel';
+import { formatCount } from '../../domain/text/pluralize';
 import { quoteTitle } from '../../hooks/operationMessages';
 import { useClient, useFeedback } from '../../hooks/useApp';
 import { usePartnerName } from '../../hooks/useMembers';

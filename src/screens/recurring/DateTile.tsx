@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { getDateTile } from '../../domain/dateLabel';
-import { createUtcMoment } from '../../domain/localDate';
-import type { LocalDate } from '../../domain/time';
+import { getDateTile } from '../../domain/dates/dateLabel';
+import { createUtcMoment } from '../../domain/dates/localDate';
+import type { LocalDate } from '../../domain/dates/time';
 import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/typography';
 
 interface DateTileProps {

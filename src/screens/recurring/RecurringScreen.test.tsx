@@ -9,7 +9,7 @@ import {
   pressTab,
   renderApp,
 } from '../../../tests/support/renderApp';
-import { DAY_MS, SECOND_MS } from '../../domain/time';
+import { DAY_MS, SECOND_MS } from '../../domain/dates/time';
 import * as descriptions from '../shared/describeTask';
 
 const SECOND_TAP_DELAY_MS = 250;

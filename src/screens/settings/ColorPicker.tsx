@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { getInitial } from '../../domain/memberLabel';
+import { getInitial } from '../../domain/members/memberLabel';
 import { MEMBER_COLORS } from '../../theme/colors';
 import { SIZES } from '../../theme/scales';
 import { useTheme } from '../../theme/useTheme';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { SectionLabel } from '../../components/SectionLabel';
-import { assignMemberColor } from '../../domain/memberColors';
+import { assignMemberColor } from '../../domain/members/memberColors';
 import { useClient, useFeedback, usePreferences } from '../../hooks/useApp';
 import { useDisplayName, usePartnerName } from '../../hooks/useMembers';
 import { ColorPicker } from './ColorPicker';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { LinkRow } from '../../components/LinkRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
-import { SIGN_IN_METHOD_LABELS } from '../../domain/account';
+import { SIGN_IN_METHOD_LABELS } from '../../domain/account/account';
 import { useFeedback, useListState, useServices } from '../../hooks/useApp';
 import { useHasPartner } from '../../hooks/useMembers';
 import { LeaveListSheet } from '../shared/LeaveListSheet';

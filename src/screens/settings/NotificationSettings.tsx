@@ -6,13 +6,13 @@ import { LinkRow } from '../../components/LinkRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { ToggleRow } from '../../components/ToggleRow';
-import type { NotifySettings } from '../../domain/member';
+import type { NotifySettings } from '../../domain/members/member';
 import {
   NOTIFICATION_KIND_LABELS,
   notificationKindSchema,
   type NotificationKind,
-} from '../../domain/notificationPayload';
-import { formatHour } from '../../domain/reminder';
+} from '../../domain/notifications/notificationPayload';
+import { formatHour } from '../../domain/notifications/reminder';
 import {
   useClient,
   useListState,

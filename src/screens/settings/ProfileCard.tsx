@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { DEFAULT_DISPLAY_NAME } from '../../domain/member';
+import { DEFAULT_DISPLAY_NAME } from '../../domain/members/member';
 import { useListState } from '../../hooks/useApp';
 import { useDisplayName } from '../../hooks/useMembers';
 import { selectIsAccountSaved } from '../../store/sessionSelectors';

@@ -5,7 +5,7 @@ import { PickerSheet } from '../../components/PickerSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsTextLarge } from '../../components/useIsTextLarge';
-import { formatHour } from '../../domain/reminder';
+import { formatHour } from '../../domain/notifications/reminder';
 
 const HOURS_PER_DAY = 24;
 const FIRST_HOUR = 6;

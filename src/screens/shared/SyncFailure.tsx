@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
-import type { Task } from '../../domain/task';
+import type { Task } from '../../domain/tasks/task';
 import { quoteTitle } from '../../hooks/operationMessages';
 import { useClient, useFeedback, useListState } from '../../hooks/useApp';
 import { selectFailingTaskIds } from '../../store/syncSelectors';

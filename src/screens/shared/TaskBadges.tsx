@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
-import { formatRelativeDate } from '../../domain/dateLabel';
+import { formatRelativeDate } from '../../domain/dates/dateLabel';
+import type { LocalDate } from '../../domain/dates/time';
 import { getOverdueDate } from '../../domain/recurrence';
-import { formatRepeatRule } from '../../domain/repeatLabel';
-import { getRepeatRule, type Task } from '../../domain/task';
-import type { LocalDate } from '../../domain/time';
+import { formatRepeatRule } from '../../domain/repeat/repeatLabel';
+import { getRepeatRule, type Task } from '../../domain/tasks/task';
 
 interface TaskBadgesProps {
   task: Task;

@@ -1,7 +1,7 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/dates/time';
 import { MAX_OPEN_TASK_COUNT } from '../../domain/limits';
-import { formatCount } from '../../domain/pluralize';
 import { ServerError, type ServerErrorCode } from '../../domain/serverError';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/time';
+import { formatCount } from '../../domain/text/pluralize';
 
 const MESSAGES: Record<ServerErrorCode, string> = {
   unreachable: 'You seem to be offline. Check your connection and try again.',

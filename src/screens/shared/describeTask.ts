@@ -1,10 +1,10 @@
-import type { AssigneeRole } from '../../domain/assignee';
-import { formatRelativeDate } from '../../domain/dateLabel';
-import { describeAssignee } from '../../domain/memberLabel';
+import { formatRelativeDate } from '../../domain/dates/dateLabel';
+import type { LocalDate } from '../../domain/dates/time';
+import type { AssigneeRole } from '../../domain/members/assignee';
+import { describeAssignee } from '../../domain/members/memberLabel';
 import { getOverdueDate } from '../../domain/recurrence';
-import { describeRepeatRule } from '../../domain/repeatLabel';
-import { getRepeatRule, type Task } from '../../domain/task';
-import type { LocalDate } from '../../domain/time';
+import { describeRepeatRule } from '../../domain/repeat/repeatLabel';
+import { getRepeatRule, type Task } from '../../domain/tasks/task';
 
 interface DescriptionContext {
   assignee: AssigneeRole;

@@ -1,9 +1,9 @@
 import type { AccessibilityProps } from 'react-native';
 
-import type { AssigneeRole } from '../../domain/assignee';
-import { getPostponeOptions, type PostponeName } from '../../domain/postponement';
-import { isRecurring, type Task } from '../../domain/task';
-import type { LocalDate } from '../../domain/time';
+import type { LocalDate } from '../../domain/dates/time';
+import type { AssigneeRole } from '../../domain/members/assignee';
+import { getPostponeOptions, type PostponeName } from '../../domain/tasks/postponement';
+import { isRecurring, type Task } from '../../domain/tasks/task';
 import type { TaskActions } from '../../hooks/useTaskActions';
 
 const POSTPONE_LABELS: Record<PostponeName, string> = {

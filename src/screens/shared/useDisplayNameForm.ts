@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { DEFAULT_DISPLAY_NAME, displayNameInputSchema } from '../../domain/member';
+import { DEFAULT_DISPLAY_NAME, displayNameInputSchema } from '../../domain/members/member';
 import { useClient } from '../../hooks/useApp';
 import { useDisplayName } from '../../hooks/useMembers';
 

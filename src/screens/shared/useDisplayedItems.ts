@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 
-import { isJustCompleted } from '../../domain/task';
+import { isJustCompleted } from '../../domain/tasks/task';
 import { useClient } from '../../hooks/useApp';
 import type { TimeoutHandle } from '../../services/platform';
 import type { ListState } from '../../store/listState';

@@ -4,10 +4,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { PickerSheet } from '../../components/PickerSheet';
-import { formatWeekdayDate } from '../../domain/dateLabel';
-import { getPostponeOptions, type PostponeName } from '../../domain/postponement';
-import { isReady, isRecurring, type Task } from '../../domain/task';
-import type { LocalDate } from '../../domain/time';
+import { formatWeekdayDate } from '../../domain/dates/dateLabel';
+import type { LocalDate } from '../../domain/dates/time';
+import { getPostponeOptions, type PostponeName } from '../../domain/tasks/postponement';
+import { isReady, isRecurring, type Task } from '../../domain/tasks/task';
 import { OptionRow } from './OptionRow';
 import { useSheetVisibility } from './useSheetVisibility';
 

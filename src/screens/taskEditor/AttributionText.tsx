@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '../../components/Text';
-import { getActorRole } from '../../domain/assignee';
-import { formatWeekdayDate } from '../../domain/dateLabel';
-import { getLastCompletion } from '../../domain/lastCompletion';
-import { describeActor } from '../../domain/memberLabel';
-import { isRecurring, type Task } from '../../domain/task';
+import { formatWeekdayDate } from '../../domain/dates/dateLabel';
+import { getLastCompletion } from '../../domain/history/lastCompletion';
+import { getActorRole } from '../../domain/members/assignee';
+import { describeActor } from '../../domain/members/memberLabel';
+import { isRecurring, type Task } from '../../domain/tasks/task';
 import { useListState } from '../../hooks/useApp';
 import { useTimeZone, useToday } from '../../hooks/useCalendar';
 import { usePartnerName } from '../../hooks/useMembers';

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import type { IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
-import type { ConcurrentChange } from '../../domain/concurrentChange';
-import { formatRelativeDatePhrase } from '../../domain/dateLabel';
-import { getLastCompletion } from '../../domain/lastCompletion';
-import { getLaterDate } from '../../domain/localDate';
-import { describeActor } from '../../domain/memberLabel';
-import { getEffectiveDueDate, type Task } from '../../domain/task';
+import { formatRelativeDatePhrase } from '../../domain/dates/dateLabel';
+import { getLaterDate } from '../../domain/dates/localDate';
+import { getLastCompletion } from '../../domain/history/lastCompletion';
+import { describeActor } from '../../domain/members/memberLabel';
+import type { ConcurrentChange } from '../../domain/tasks/concurrentChange';
+import { getEffectiveDueDate, type Task } from '../../domain/tasks/task';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClient, useFeedback, useListState } from '../../hooks/useApp';
 import { useTimeZone, useToday } from '../../hooks/useCalendar';

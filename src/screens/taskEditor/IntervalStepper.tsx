@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { TextInputBase } from '../../components/TextInputBase';
+import { parseInterval, stepInterval } from '../../domain/forms/repeatForm';
 import { MAX_REPEAT_INTERVAL } from '../../domain/limits';
-import { parseInterval, stepInterval } from '../../domain/repeatForm';
 import { useFeedback } from '../../hooks/useApp';
 import { FIXED_LAYOUT_FONT_SCALE } from '../../theme/typography';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { PickerSheet } from '../../components/PickerSheet';
 import { Text } from '../../components/Text';
-import { formatOrdinal } from '../../domain/repeatLabel';
+import { formatOrdinal } from '../../domain/repeat/repeatLabel';
 import { DayButton } from './DayButton';
 import { SelectButton } from './SelectButton';
 import { useSheetVisibility } from './useSheetVisibility';

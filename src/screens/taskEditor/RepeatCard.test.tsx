@@ -8,7 +8,7 @@ import {
   createWeekdayRule,
 } from '../../../tests/support/repeatRules';
 import { renderEditor, typeInto } from '../../../tests/support/taskEditor';
-import { getRepeatRule } from '../../domain/task';
+import { getRepeatRule } from '../../domain/tasks/task';
 
 test('lists the weekdays from Monday', async () => {
   await renderEditor('Water plants every Sunday');

@@ -8,8 +8,13 @@ import { InlineError } from '../../components/InlineError';
 import { SegmentedControl, type SegmentOption } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { ToggleRow } from '../../components/ToggleRow';
-import { hasMonthDay, hasWeekdays, parseInterval, type RepeatForm } from '../../domain/repeatForm';
-import { getRepeatEdits, type TaskEdits, type TaskForm } from '../../domain/taskForm';
+import {
+  hasMonthDay,
+  hasWeekdays,
+  parseInterval,
+  type RepeatForm,
+} from '../../domain/forms/repeatForm';
+import { getRepeatEdits, type TaskEdits, type TaskForm } from '../../domain/forms/taskForm';
 import { IntervalStepper } from './IntervalStepper';
 import { MonthDayPicker } from './MonthDayPicker';
 import { UnitPicker } from './UnitPicker';

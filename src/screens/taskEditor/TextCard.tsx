@@ -8,8 +8,8 @@ import { InlineError } from '../../components/InlineError';
 import { Text } from '../../components/Text';
 import { TextInputBase } from '../../components/TextInputBase';
 import { Touchable } from '../../components/Touchable';
-import { describeRepeatRule, formatRepeatRule } from '../../domain/repeatLabel';
-import { getRepeatEdits, type TaskEdits, type TaskForm } from '../../domain/taskForm';
+import { getRepeatEdits, type TaskEdits, type TaskForm } from '../../domain/forms/taskForm';
+import { describeRepeatRule, formatRepeatRule } from '../../domain/repeat/repeatLabel';
 
 interface TextCardProps {
   form: TaskForm;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { IconName } from '../../components/Icon';
 import { PickerSheet } from '../../components/PickerSheet';
-import type { RepeatUnit } from '../../domain/repeatRule';
+import type { RepeatUnit } from '../../domain/repeat/repeatRule';
 import { OptionRow } from './OptionRow';
 import { SelectButton } from './SelectButton';
 import { useSheetVisibility } from './useSheetVisibility';

@@ -2,7 +2,7 @@ import moment from 'moment';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { toggleWeekday } from '../../domain/repeatForm';
+import { toggleWeekday } from '../../domain/forms/repeatForm';
 import { DayButton } from './DayButton';
 
 const MONDAY_FIRST_WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];

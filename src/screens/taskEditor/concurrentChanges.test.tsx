@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { PARTNER_ID } from '../../../tests/support/factories';
 import { advanceTime, pressByRole } from '../../../tests/support/renderApp';
 import { isEditorOpen, renderEditor, typeInto } from '../../../tests/support/taskEditor';
-import type { Task } from '../../domain/task';
-import { DAY_MS } from '../../domain/time';
+import { DAY_MS } from '../../domain/dates/time';
+import type { Task } from '../../domain/tasks/task';
 import type { TaskCommands } from '../../store/taskCommands';
 
 function completeTask(commands: TaskCommands, task: Task) {

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { pressByRole } from '../../../tests/support/renderApp';
 import { createWeekdayRule } from '../../../tests/support/repeatRules';
 import { isEditorOpen, renderEditor, typeInto } from '../../../tests/support/taskEditor';
-import { DAY_MS } from '../../domain/time';
+import { DAY_MS } from '../../domain/dates/time';
 
 describe('Save', () => {
   test('sends only the changed field', async () => {

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import type { Task } from '../../domain/task';
 import {
   createTaskForm,
   getStoredValues,
@@ -9,7 +8,8 @@ import {
   type TaskEdits,
   type TaskForm,
   type TaskFormValidation,
-} from '../../domain/taskForm';
+} from '../../domain/forms/taskForm';
+import type { Task } from '../../domain/tasks/task';
 import { useListState } from '../../hooks/useApp';
 import { useToday } from '../../hooks/useCalendar';
 import { selectMemberIds } from '../../store/taskSelectors';

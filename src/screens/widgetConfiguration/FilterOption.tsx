@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatCount } from '../../domain/pluralize';
+import { formatCount } from '../../domain/text/pluralize';
 import { EMPTY_MESSAGES, type WidgetContent } from '../../widget/widgetContent';
 
 interface FilterOptionProps {

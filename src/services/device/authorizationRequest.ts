@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { ProviderName } from '../../domain/account';
+import type { ProviderName } from '../../domain/account/account';
 import type { ProviderCredential } from '../account';
 
 /** One OpenID Connect request to Apple or Google. */

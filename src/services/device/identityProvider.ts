@@ -2,10 +2,10 @@ import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypt
 import { addEventListener } from 'expo-linking';
 import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 
-import type { ProviderName } from '../../domain/account';
+import type { ProviderName } from '../../domain/account/account';
+import { SECOND_MS } from '../../domain/dates/time';
 import { APP_URL_PREFIX } from '../../domain/links';
 import { ServerError } from '../../domain/serverError';
-import { SECOND_MS } from '../../domain/time';
 import type { IdentityProvider } from '../account';
 import {
   buildAuthorizationUrl,

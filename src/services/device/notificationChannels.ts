@@ -5,7 +5,7 @@ import {
   getChannelId,
   NOTIFICATION_KIND_LABELS,
   notificationKindSchema,
-} from '../../domain/notificationPayload';
+} from '../../domain/notifications/notificationPayload';
 
 export const REMINDER_CHANNEL_ID = 'reminder';
 

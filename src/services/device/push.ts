@@ -7,7 +7,7 @@ import {
   notificationPayloadSchema,
   WIDGET_REFRESH_KIND,
   type NotificationPayload,
-} from '../../domain/notificationPayload';
+} from '../../domain/notifications/notificationPayload';
 import type { PushService, PushSubscription, ReceivedNotification } from '../notifications';
 import type { Unsubscribe } from '../platform';
 import { createChannels } from './notificationChannels';

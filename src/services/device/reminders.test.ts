@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
-import { REMINDER_TEXT } from '../../domain/reminder';
-import { DAY_MS, MINUTE_MS } from '../../domain/time';
+import { DAY_MS, MINUTE_MS } from '../../domain/dates/time';
+import { REMINDER_TEXT } from '../../domain/notifications/reminder';
 import { deviceReminders } from './reminders';
 
 jest.mock('expo-notifications', () =>

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
-import type { NotificationPayload } from '../../domain/notificationPayload';
-import { REMINDER_TEXT } from '../../domain/reminder';
+import type { NotificationPayload } from '../../domain/notifications/notificationPayload';
+import { REMINDER_TEXT } from '../../domain/notifications/reminder';
 import type { ReminderScheduler } from '../notifications';
 import { createChannels, REMINDER_CHANNEL_ID } from './notificationChannels';
 

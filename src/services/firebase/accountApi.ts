@@ -17,7 +17,7 @@ import {
 import { doc, getDocFromServer } from 'firebase/firestore';
 import { z } from 'zod';
 
-import { emailVerificationSchema } from '../../domain/accountRequests';
+import { emailVerificationSchema } from '../../domain/account/accountRequests';
 import { ServerError } from '../../domain/serverError';
 import type { AccountApi, PendingSignIn, ProviderCredential } from '../account';
 import { callFunction } from './callable';

@@ -1,6 +1,6 @@
 import { onIdTokenChanged, signInAnonymously, signOut, type Auth, type User } from 'firebase/auth';
 
-import type { Account } from '../../domain/account';
+import type { Account } from '../../domain/account/account';
 import type { AuthService, AuthUser } from '../server';
 import { runRequest } from './errors';
 

@@ -1,7 +1,7 @@
 import { httpsCallable, type Functions } from 'firebase/functions';
 import type { z } from 'zod';
 
-import { SECOND_MS } from '../../domain/time';
+import { SECOND_MS } from '../../domain/dates/time';
 import { runRequest } from './errors';
 
 const CALL_TIMEOUT_MS = 30 * SECOND_MS;

@@ -6,17 +6,17 @@ import {
   type Transaction,
 } from 'firebase/firestore';
 
-import type { ChangeEvent } from '../../domain/changeEvent';
 import {
   eventDocumentSchema,
   getPartnerId,
   listDocumentSchema,
   taskDocumentSchema,
 } from '../../domain/documents';
-import type { Operation } from '../../domain/operation';
 import { getRequiredEventId } from '../../domain/reducer/completion';
 import { planCommit, type CommitInput } from '../../domain/reducer/planCommit';
 import { ServerError } from '../../domain/serverError';
+import type { ChangeEvent } from '../../domain/tasks/changeEvent';
+import type { Operation } from '../../domain/tasks/operation';
 import type { CommitResult, Scope } from '../server';
 import { getFirebaseErrorCode } from './errors';
 

@@ -14,7 +14,7 @@ import {
 import type { z } from 'zod';
 
 import { eventDocumentSchema, taskDocumentSchema } from '../../domain/documents';
-import { memberSchema, type Member, type MemberProfile } from '../../domain/member';
+import { memberSchema, type Member, type MemberProfile } from '../../domain/members/member';
 import type { CrashReporter, Unsubscribe } from '../platform';
 import type { ListDatabase, LoadedList, MemberObserver, Observer, Scope } from '../server';
 import { commitOperation } from './commitOperation';

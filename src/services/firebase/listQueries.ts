@@ -7,7 +7,7 @@ import {
   type Query,
 } from 'firebase/firestore';
 
-import { COMPLETION_EVENT_KINDS } from '../../domain/changeEvent';
+import { COMPLETION_EVENT_KINDS } from '../../domain/tasks/changeEvent';
 
 export function queryMembers(firestore: Firestore, listId: string): Query {
   return query(collection(firestore, 'members'), where('listId', '==', listId));

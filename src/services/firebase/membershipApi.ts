@@ -1,7 +1,7 @@
 import type { Functions } from 'firebase/functions';
 
-import { memberSchema } from '../../domain/member';
-import { invitePreviewSchema, inviteSchema } from '../../domain/membershipRequests';
+import { memberSchema } from '../../domain/members/member';
+import { invitePreviewSchema, inviteSchema } from '../../domain/members/membershipRequests';
 import type { MembershipApi } from '../server';
 import { callFunction } from './callable';
 

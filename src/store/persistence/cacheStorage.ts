@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { changeEventSchema } from '../../domain/changeEvent';
-import { taskSchema } from '../../domain/task';
-import { timestampSchema } from '../../domain/time';
+import { timestampSchema } from '../../domain/dates/time';
+import { changeEventSchema } from '../../domain/tasks/changeEvent';
+import { taskSchema } from '../../domain/tasks/task';
 import type { Cache } from '../listState';
 import {
   deserializeValue,

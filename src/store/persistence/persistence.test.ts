@@ -1,7 +1,7 @@
 import { createTaskFields } from '../../../tests/support/factories';
 import { launchWithStoredTasks, readStoredQueue } from '../../../tests/support/storedDevice';
 import { advanceClock, launchPair, type SyncDevice } from '../../../tests/support/syncDevice';
-import { MINUTE_MS } from '../../domain/time';
+import { MINUTE_MS } from '../../domain/dates/time';
 import { clearSession, clearSessionKeepingTasks } from '../sessionTransitions';
 import { QUEUE_KEY } from './queueStorage';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { pendingOpSchema, type PendingOp } from '../../domain/operation';
+import { pendingOpSchema, type PendingOp } from '../../domain/tasks/operation';
 import type { ListState } from '../listState';
 import { EMPTY_SESSION, sessionSchema } from '../session';
 import {

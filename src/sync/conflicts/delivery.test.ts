@@ -1,5 +1,5 @@
 import { advanceClock, launchPair } from '../../../tests/support/syncDevice';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../domain/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../domain/dates/time';
 import { getRecordKey } from '../../store/persistence/cacheStorage';
 import { COMMIT_TIMEOUT_MS } from '../queueWorker';
 

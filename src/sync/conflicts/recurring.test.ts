@@ -1,7 +1,7 @@
 import { OUTAGES, RECONNECT_ORDERS, startConflict } from '../../../tests/support/conflict';
 import { createAfterDoneRule, WEEKLY_RULE } from '../../../tests/support/repeatRules';
 import { advanceClock } from '../../../tests/support/syncDevice';
-import { DAY_MS } from '../../domain/time';
+import { DAY_MS } from '../../domain/dates/time';
 
 /** Due on 13, 20 and 27 January. */
 const WEEKLY_FIELDS = { repeat: WEEKLY_RULE };

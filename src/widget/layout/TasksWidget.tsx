@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
-import { formatCount } from '../../domain/pluralize';
+import { formatCount } from '../../domain/text/pluralize';
 import { createTheme, type ColorScheme } from '../../theme/createTheme';
 import { RADII } from '../../theme/scales';
 import { EMPTY_MESSAGES } from '../widgetContent';

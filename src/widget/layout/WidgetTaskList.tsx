@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, ListWidget } from 'react-native-android-widget';
 
-import { formatCount } from '../../domain/pluralize';
+import { formatCount } from '../../domain/text/pluralize';
 import { RADII, SIZES } from '../../theme/scales';
 import { TEXT_STYLES } from '../../theme/typography';
 import { LIST_URL } from '../widgetActions';

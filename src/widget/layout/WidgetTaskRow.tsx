@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { FlexWidget } from 'react-native-android-widget';
 
-import { EITHER } from '../../domain/assignee';
-import { describeAssignee, getInitial } from '../../domain/memberLabel';
+import { EITHER } from '../../domain/members/assignee';
+import { describeAssignee, getInitial } from '../../domain/members/memberLabel';
 import { RADII } from '../../theme/scales';
 import { TEXT_STYLES } from '../../theme/typography';
 import { COMPLETE_ACTION, getTaskUrl, type CompletionTap } from '../widgetActions';

@@ -2,8 +2,8 @@ import { deleteApp } from 'firebase-admin/app';
 
 import { connectAdmin } from '../../../dev/adminConnection';
 import { findAddressOwnerId } from '../../../functions/src/account/accountAddresses';
-import type { EmailVerification } from '../../../src/domain/accountRequests';
-import { MINUTE_MS } from '../../../src/domain/time';
+import type { EmailVerification } from '../../../src/domain/account/accountRequests';
+import { MINUTE_MS } from '../../../src/domain/dates/time';
 import { createAddress, getWrongCode } from '../../support/accountEmail';
 import { createCodeCaller, expectRefusal } from '../../support/accountFunctions';
 

@@ -2,7 +2,7 @@ import { deleteApp } from 'firebase-admin/app';
 
 import { connectAdmin } from '../../../dev/adminConnection';
 import { getEmailCodeReference } from '../../../functions/src/account/emailCodes';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/dates/time';
 import { createAddress, getWrongCode } from '../../support/accountEmail';
 import { createCodeCaller, expectRefusal } from '../../support/accountFunctions';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { ensureMembership } from '../../../functions/src/membership/ensureMembership';
-import { DEFAULT_PROFILE } from '../../../src/domain/member';
+import { DEFAULT_PROFILE } from '../../../src/domain/members/member';
 import {
   auth,
   createServerMember,

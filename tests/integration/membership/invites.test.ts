@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/dates/time';
 import {
   createOpenInvite,
   createPair,

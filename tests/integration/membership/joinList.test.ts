@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../../src/domain/time';
+import { HOUR_MS } from '../../../src/domain/dates/time';
 import {
   createOpenInvite,
   createPair,

@@ -1,5 +1,5 @@
 import { deleteMember } from '../../../functions/src/membership/memberRemoval';
-import { DAY_MS } from '../../../src/domain/time';
+import { DAY_MS } from '../../../src/domain/dates/time';
 import {
   createOpenInvite,
   createPair,

@@ -1,9 +1,9 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
 import type { ListBuilder } from '../../../dev/sampleData/listBuilder';
+import { DAY_MS } from '../../../src/domain/dates/time';
 import { MAX_OPEN_TASK_COUNT } from '../../../src/domain/limits';
-import type { Task } from '../../../src/domain/task';
-import { DAY_MS } from '../../../src/domain/time';
+import type { Task } from '../../../src/domain/tasks/task';
 import {
   app,
   createOpenInvite,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { consumeRateLimits, type RateLimit } from '../../../functions/src/rateLimiter';
+import { MINUTE_MS } from '../../../src/domain/dates/time';
 import { getServerErrorCode } from '../../../src/domain/serverError';
-import { MINUTE_MS } from '../../../src/domain/time';
 import {
   createOpenInvite,
   createServerMember,

@@ -1,7 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 
-import { DEFAULT_PROFILE } from '../../../src/domain/member';
-import { MINUTE_MS } from '../../../src/domain/time';
+import { MINUTE_MS } from '../../../src/domain/dates/time';
+import { DEFAULT_PROFILE } from '../../../src/domain/members/member';
 import { createEvent, createSharedList, type SharedList } from './sharedList';
 
 jest.mock('firebase-functions/logger', () => ({ error: jest.fn() }));

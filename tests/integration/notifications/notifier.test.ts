@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createNotifier } from '../../../functions/src/notifications/notifier';
-import type { Member } from '../../../src/domain/member';
+import type { Member } from '../../../src/domain/members/member';
 import { PUSH_CONTENT } from '../../support/pushContent';
 import { createSharedList, firestore } from './sharedList';
 

@@ -1,4 +1,4 @@
-import { DEFAULT_PROFILE } from '../../../src/domain/member';
+import { DEFAULT_PROFILE } from '../../../src/domain/members/member';
 import { TASK_ID, TODAY } from '../../support/factories';
 import { createCalendarRule } from '../../support/repeatRules';
 import { createEvent, createSharedList } from './sharedList';

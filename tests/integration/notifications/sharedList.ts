@@ -6,10 +6,10 @@ import { connectAdmin } from '../../../dev/adminConnection';
 import { writeMember } from '../../../dev/sampleData/serverRecords';
 import { deliverEvent } from '../../../functions/src/notifications/deliverEvent';
 import { RETRY_DELAYS_MS } from '../../../functions/src/notifications/sendWithRetry';
-import type { AssigneeRole } from '../../../src/domain/assignee';
-import type { ChangeEvent } from '../../../src/domain/changeEvent';
-import type { Member } from '../../../src/domain/member';
-import type { Operation, TaskFields } from '../../../src/domain/operation';
+import type { AssigneeRole } from '../../../src/domain/members/assignee';
+import type { Member } from '../../../src/domain/members/member';
+import type { ChangeEvent } from '../../../src/domain/tasks/changeEvent';
+import type { Operation, TaskFields } from '../../../src/domain/tasks/operation';
 import { TASK_ID, TODAY } from '../../support/factories';
 import { createFakeServer } from '../../support/fakeServer';
 

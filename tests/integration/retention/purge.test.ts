@@ -10,7 +10,7 @@ import {
   deleteIfUnchanged,
   purgeExpiredData,
 } from '../../../functions/src/retention/purge';
-import { DAY_MS } from '../../../src/domain/time';
+import { DAY_MS } from '../../../src/domain/dates/time';
 
 jest.mock('firebase-functions/logger');
 

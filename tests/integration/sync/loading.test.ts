@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, SECOND_MS } from '../../../src/domain/time';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../../src/domain/dates/time';
 import { selectDoneEntries } from '../../../src/store/doneSelectors';
 import { selectIsOffline } from '../../../src/store/syncSelectors';
 import { startClient } from '../../support/emulatorClient';

@@ -1,6 +1,6 @@
 import { collection, getDocsFromServer, query, where } from 'firebase/firestore';
 
-import { DAY_MS } from '../../../src/domain/time';
+import { DAY_MS } from '../../../src/domain/dates/time';
 import { createClient } from '../../../src/sync/client';
 import { createWidgetController } from '../../../src/widget/widgetController';
 import type { WidgetModel } from '../../../src/widget/widgetModel';

@@ -1,7 +1,7 @@
-import { getCompletions } from '../../../src/domain/completionHistory';
-import type { Operation } from '../../../src/domain/operation';
+import { getCompletions } from '../../../src/domain/history/completionHistory';
 import { getNextDueDate } from '../../../src/domain/recurrence';
-import { getSchedule, isRecurring, taskSchema, type Task } from '../../../src/domain/task';
+import type { Operation } from '../../../src/domain/tasks/operation';
+import { getSchedule, isRecurring, taskSchema, type Task } from '../../../src/domain/tasks/task';
 import { evictHistory } from '../../../src/store/cacheTransitions';
 import { selectDoneEntries } from '../../../src/store/doneSelectors';
 import type { ListState } from '../../../src/store/listState';

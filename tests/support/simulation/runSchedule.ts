@@ -1,5 +1,5 @@
-import type { Operation } from '../../../src/domain/operation';
-import { DAY_MS, MINUTE_MS } from '../../../src/domain/time';
+import { DAY_MS, MINUTE_MS } from '../../../src/domain/dates/time';
+import type { Operation } from '../../../src/domain/tasks/operation';
 import type { AppliedOperation } from '../../../src/store/taskCommands';
 import { createClient } from '../../../src/sync/client';
 import { NOW_MS } from '../factories';

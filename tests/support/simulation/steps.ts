@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { assigneeRoleSchema } from '../../../src/domain/assignee';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/dates/time';
+import { assigneeRoleSchema } from '../../../src/domain/members/assignee';
 import { COMMIT_TIMEOUT_MS } from '../../../src/sync/queueWorker';
 import type { ListenerName, RequestFault } from '../fakeNetwork';
 import {

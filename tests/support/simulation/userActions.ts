@@ -1,5 +1,5 @@
-import { getPostponeOptions } from '../../../src/domain/postponement';
-import { isRecurring, type Task } from '../../../src/domain/task';
+import { getPostponeOptions } from '../../../src/domain/tasks/postponement';
+import { isRecurring, type Task } from '../../../src/domain/tasks/task';
 import type { AppliedOperation } from '../../../src/store/taskCommands';
 import type { SyncDevice } from '../syncDevice';
 import type { UserAction } from './steps';

@@ -5,9 +5,9 @@ import { AssigneeDot } from '../../../components/AssigneeDot';
 import { Badge } from '../../../components/Badge';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Text } from '../../../components/Text';
-import type { AssigneeRole } from '../../../domain/assignee';
-import { formatRepeatRule } from '../../../domain/repeatLabel';
-import type { DraftEntry } from '../../../domain/taskDraft';
+import type { DraftEntry } from '../../../domain/forms/taskDraft';
+import type { AssigneeRole } from '../../../domain/members/assignee';
+import { formatRepeatRule } from '../../../domain/repeat/repeatLabel';
 import { SECTION_LABELS } from '../rows/SectionHeading';
 
 const MAX_PREVIEW_COUNT = 5;

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../../components/Badge';
 import { Text } from '../../../components/Text';
 import { getHitSlop, Touchable } from '../../../components/Touchable';
-import { describeRepeatRule, formatRepeatRule } from '../../../domain/repeatLabel';
-import type { RepeatRule } from '../../../domain/repeatRule';
+import { describeRepeatRule, formatRepeatRule } from '../../../domain/repeat/repeatLabel';
+import type { RepeatRule } from '../../../domain/repeat/repeatRule';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 const BADGE_HEIGHT_PX = 22;

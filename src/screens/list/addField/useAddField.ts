@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { EITHER, type AssigneeRole } from '../../../domain/assignee';
-import { parseTaskDraft, type TaskDraft } from '../../../domain/taskDraft';
+import { parseTaskDraft, type TaskDraft } from '../../../domain/forms/taskDraft';
+import { EITHER, type AssigneeRole } from '../../../domain/members/assignee';
 import { useClient, useListState } from '../../../hooks/useApp';
 import { selectOpenTasks } from '../../../store/taskSelectors';
 

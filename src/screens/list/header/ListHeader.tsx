@@ -7,7 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { TabHeader } from '../../../components/TabHeader';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { formatLongDate } from '../../../domain/dateLabel';
+import { formatLongDate } from '../../../domain/dates/dateLabel';
 import { useListState } from '../../../hooks/useApp';
 import { useToday } from '../../../hooks/useCalendar';
 import { selectHasLostCredentials } from '../../../store/syncSelectors';

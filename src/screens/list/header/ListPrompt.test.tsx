@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { LIST_ID, PARTNER_ID } from '../../../../tests/support/factories';
 import { advanceTime, renderApp } from '../../../../tests/support/renderApp';
-import { DAY_MS, SECOND_MS } from '../../../domain/time';
+import { DAY_MS, SECOND_MS } from '../../../domain/dates/time';
 
 async function renderWithNewPartner() {
   const app = await renderApp({ partnerName: null });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { DAY_MS } from '../../../domain/time';
+import { DAY_MS } from '../../../domain/dates/time';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useClient, useListState, usePreferences, useServices } from '../../../hooks/useApp';
 import { usePartnerName } from '../../../hooks/useMembers';

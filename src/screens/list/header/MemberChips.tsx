@@ -6,7 +6,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { getHitSlop, Touchable } from '../../../components/Touchable';
-import { formatCount } from '../../../domain/pluralize';
+import { formatCount } from '../../../domain/text/pluralize';
 import { useListState } from '../../../hooks/useApp';
 import { useDisplayName, usePartnerName } from '../../../hooks/useMembers';
 import { selectTaskSections } from '../../../store/taskSelectors';

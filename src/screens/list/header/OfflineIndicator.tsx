@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
-import { formatCount } from '../../../domain/pluralize';
+import { formatCount } from '../../../domain/text/pluralize';
 import { useClient, useFeedback, useListState } from '../../../hooks/useApp';
 import { selectIsOffline } from '../../../store/syncSelectors';
 

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
-import { isReady, type Task } from '../../../domain/task';
+import { isReady, type Task } from '../../../domain/tasks/task';
 import { useListState } from '../../../hooks/useApp';
 import type { ListState } from '../../../store/listState';
 import { selectFailingTaskIds } from '../../../store/syncSelectors';

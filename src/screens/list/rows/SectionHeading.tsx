@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { AssigneeRole } from '../../../domain/assignee';
+import type { AssigneeRole } from '../../../domain/members/assignee';
 import { useListState } from '../../../hooks/useApp';
 import { selectTaskSections } from '../../../store/taskSelectors';
 import { ListSectionLabel } from '../../shared/ListSectionLabel';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { AssigneeRole } from '../../../domain/assignee';
+import type { AssigneeRole } from '../../../domain/members/assignee';
 import type { RowAction } from '../../shared/rowActions';
 import { ActionTiles, DoneTile, getTiles, getTilesWidth } from './SwipeTiles';
 import { useSwipe, type SwipeOutcome } from './useSwipe';

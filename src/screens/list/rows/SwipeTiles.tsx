@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { Icon, type IconName } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import type { AssigneeRole } from '../../../domain/assignee';
+import type { AssigneeRole } from '../../../domain/members/assignee';
 import type { ColorName } from '../../../theme/createTheme';
 import { FIXED_LAYOUT_FONT_SCALE } from '../../../theme/typography';
 import type { RowAction } from '../../shared/rowActions';

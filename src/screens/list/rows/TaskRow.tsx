@@ -1,8 +1,8 @@
 import { memo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getAssigneeRole } from '../../../domain/assignee';
-import { isReady } from '../../../domain/task';
+import { getAssigneeRole } from '../../../domain/members/assignee';
+import { isReady } from '../../../domain/tasks/task';
 import { useListState } from '../../../hooks/useApp';
 import { useToday } from '../../../hooks/useCalendar';
 import type { TaskActions } from '../../../hooks/useTaskActions';

@@ -9,7 +9,7 @@ import {
   swipeRow,
 } from '../../../../tests/support/listScreen';
 import { advanceTime, getTask, pressByRole, renderApp } from '../../../../tests/support/renderApp';
-import { DAY_MS, MINUTE_MS } from '../../../domain/time';
+import { DAY_MS, MINUTE_MS } from '../../../domain/dates/time';
 
 const SPEC_ACTIONS = [
   'Complete',
