@@ -19,7 +19,7 @@ import { WidgetConfigurationRoot } from './src/screens/widgetConfiguration/Widge
 import type { Services } from './src/services/services';
 import { createFeedbackStore } from './src/store/feedbackStore';
 import { createClient } from './src/sync/client';
-import { createNotificationController } from './src/sync/notificationController';
+import { createNotificationController } from './src/sync/notifications/notificationController';
 import { SystemAppearance } from './src/theme/SystemAppearance';
 import { ThemeProvider } from './src/theme/ThemeProvider';
 import { registerWidget } from './src/widget/registerWidget';

@@ -6,7 +6,7 @@ import type { Services } from '../services/services';
 import type { FeedbackActions, FeedbackState, FeedbackStore } from '../store/feedbackStore';
 import type { ListState } from '../store/listState';
 import type { Client } from '../sync/client';
-import type { NotificationController } from '../sync/notificationController';
+import type { NotificationController } from '../sync/notifications/notificationController';
 
 export interface AppDependencies {
   services: Services;

@@ -15,8 +15,8 @@ import type {
   NotificationKind,
   NotificationPayload,
 } from '../domain/notifications/notificationPayload';
-import { BURST_GAP_MS } from '../sync/notificationBursts';
-import { TARGET_SYNC_TIMEOUT_MS } from '../sync/notificationTarget';
+import { BURST_GAP_MS } from '../sync/notifications/notificationBursts';
+import { TARGET_SYNC_TIMEOUT_MS } from '../sync/notifications/notificationTarget';
 
 function buildList(builder: ListBuilder) {
   builder.addTask('Buy milk', { actor: 'partner', ageMs: 1000 });

@@ -5,9 +5,12 @@ import type { NotificationPayload } from '../domain/notifications/notificationPa
 import { formatCount } from '../domain/text/pluralize';
 import { useClient, useFeedback, useNotifications, useServices } from '../hooks/useApp';
 import type { ReceivedNotification } from '../services/notifications';
-import { subscribeToBursts } from '../sync/notificationBursts';
-import { isPayloadSynced, resolveNotificationTarget } from '../sync/notificationTarget';
-import { watchPushToken } from '../sync/pushTokenWatcher';
+import { subscribeToBursts } from '../sync/notifications/notificationBursts';
+import {
+  isPayloadSynced,
+  resolveNotificationTarget,
+} from '../sync/notifications/notificationTarget';
+import { watchPushToken } from '../sync/notifications/pushTokenWatcher';
 import { getDefaultTabName, getDestination, type Destination } from './notificationDestination';
 
 /** Uploads the push token, shows foreground notifications, and navigates on a tap. */

@@ -4,7 +4,7 @@ import { formatRelativeDatePhrase } from '../domain/dates/dateLabel';
 import type { LocalDate } from '../domain/dates/time';
 import type { NotificationPayload, TaskPayload } from '../domain/notifications/notificationPayload';
 import { quoteTitle } from '../hooks/operationMessages';
-import type { NotificationTarget } from '../sync/notificationTarget';
+import type { NotificationTarget } from '../sync/notifications/notificationTarget';
 import type { TabRoutes } from './routes';
 
 export interface Destination {

@@ -10,7 +10,7 @@ import { createPreferencesStore, type PreferencesStore } from '../store/preferen
 import { changeProfile } from '../store/sessionTransitions';
 import { createTaskCommands, type TaskCommands } from '../store/taskCommands';
 import { watchCalendar } from './calendarWatcher';
-import { createSyncEngine, type SyncEngine } from './syncEngine';
+import { createSyncEngine, type SyncEngine } from './engine/syncEngine';
 
 /** One device's data and sync, without React. The screens and the widget share one instance. */
 export interface Client {

@@ -1,6 +1,6 @@
 import type { SyncServices } from '../services/services';
 import type { Client } from '../sync/client';
-import type { NotificationController } from '../sync/notificationController';
+import type { NotificationController } from '../sync/notifications/notificationController';
 import type { PlacedWidget, WidgetModel } from './widgetModel';
 
 /** The part of Android that the widget logic uses. Without it, that logic runs in plain Node. */

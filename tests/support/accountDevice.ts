@@ -1,6 +1,6 @@
 import type { Account } from '../../src/domain/account/account';
-import type { SignInPrompt, SignInResult } from '../../src/sync/accountSignIn';
 import { createClient } from '../../src/sync/client';
+import type { SignInPrompt, SignInResult } from '../../src/sync/flows/accountSignIn';
 import { createTaskFields } from './factories';
 import { createFakeAccountServices, createPendingSignIn } from './fakeAccountServices';
 import { createFakeDevice } from './fakeDevice';

@@ -11,7 +11,7 @@ import {
   continueWithProvider,
   requestEmailCode,
   submitEmailCode,
-} from '../../src/sync/accountSignIn';
+} from '../../src/sync/flows/accountSignIn';
 import { resetRecipientLimits, fetchEmailCode } from './accountEmail';
 import { startClient } from './emulatorClient';
 import type { EmulatorDevice } from './emulatorDevice';

@@ -1,5 +1,5 @@
 import { createClient } from '../../src/sync/client';
-import { createNotificationController } from '../../src/sync/notificationController';
+import { createNotificationController } from '../../src/sync/notifications/notificationController';
 import { createFakeDevice } from './fakeDevice';
 import { createFakeNotificationServices } from './fakeNotificationServices';
 import { createFakeServer } from './fakeServer';

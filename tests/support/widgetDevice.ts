@@ -4,7 +4,7 @@ import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBu
 import { WidgetConfigurationRoot } from '../../src/screens/widgetConfiguration/WidgetConfigurationRoot';
 import { createFeedbackStore } from '../../src/store/feedbackStore';
 import { createClient } from '../../src/sync/client';
-import { createNotificationController } from '../../src/sync/notificationController';
+import { createNotificationController } from '../../src/sync/notifications/notificationController';
 import { registerWidget } from '../../src/widget/registerWidget';
 import { LIST_ID, MEMBER_ID, MEMBER_IDS, NOW_MS, PARTNER_ID } from './factories';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';

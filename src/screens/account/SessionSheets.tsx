@@ -10,7 +10,7 @@ import {
   deleteAccount,
   signOut,
   type AccountContext,
-} from '../../sync/accountSession';
+} from '../../sync/flows/accountSession';
 import { useConfirmation } from './useConfirmation';
 
 // The confirmations of the actions that replace the device's list with a new one.

@@ -7,7 +7,7 @@ import type {
   ListPrompt,
   SignInPrompt,
   SignInResult,
-} from '../../sync/accountSignIn';
+} from '../../sync/flows/accountSignIn';
 import type { PromptChoice } from './useSignInFlow';
 
 interface PromptOption extends Pick<ButtonProps, 'label' | 'variant'> {

@@ -1,5 +1,5 @@
 import type { ButtonProps } from '../../components/Button';
-import type { AccountContext } from '../../sync/accountSession';
+import type { AccountContext } from '../../sync/flows/accountSession';
 import { useServerAction } from '../shared/useServerAction';
 import { createActionButton } from './createActionButton';
 

@@ -5,14 +5,14 @@ import type { AccountIntent, ProviderName } from '../../domain/account/account';
 import { EMAIL_CODE_RESEND_DELAY_MS } from '../../domain/account/accountEmailCode';
 import type { MergeStrategy } from '../../domain/members/membershipRequests';
 import { useFeedback, useServices } from '../../hooks/useApp';
-import type { AccountContext } from '../../sync/accountSession';
+import type { AccountContext } from '../../sync/flows/accountSession';
 import {
   continueWithProvider,
   requestEmailCode,
   submitEmailCode,
   type SignInPrompt,
   type SignInResult,
-} from '../../sync/accountSignIn';
+} from '../../sync/flows/accountSignIn';
 import { useServerAction, type ServerAction } from '../shared/useServerAction';
 
 export type PromptChoice = MergeStrategy | 'confirm';

@@ -10,7 +10,7 @@ import type { InvitePreview } from '../../domain/members/membershipRequests';
 import type { ServerErrorCode } from '../../domain/serverError';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useListState } from '../../hooks/useApp';
-import { fetchInvitePreview } from '../../sync/membershipFlows';
+import { fetchInvitePreview } from '../../sync/flows/membershipFlows';
 import { useServerAction, type ActionFailure } from '../shared/useServerAction';
 import { InviteHeading } from './InviteHeading';
 import { LinkConfirmation, type LinkConfirmationProps } from './LinkConfirmation';

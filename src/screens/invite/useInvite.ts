@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { spellInviteCode } from '../../domain/members/inviteCode';
 import type { Invite } from '../../domain/members/membershipRequests';
 import { useFeedback, useListState } from '../../hooks/useApp';
-import { fetchInvite } from '../../sync/membershipFlows';
+import { fetchInvite } from '../../sync/flows/membershipFlows';
 import { useServerAction, type ActionFailure } from '../shared/useServerAction';
 
 interface InviteState {

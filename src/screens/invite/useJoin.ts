@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import type { MergeStrategy } from '../../domain/members/membershipRequests';
 import { useServices } from '../../hooks/useApp';
-import { joinList, requestJoin, type MergePrompt } from '../../sync/membershipFlows';
+import { joinList, requestJoin, type MergePrompt } from '../../sync/flows/membershipFlows';
 import { useServerAction } from '../shared/useServerAction';
 
 type JoinStep = 'submitCode' | MergeStrategy;

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useFeedback } from '../../hooks/useApp';
 import { usePartnerName } from '../../hooks/useMembers';
-import { leaveList } from '../../sync/membershipFlows';
+import { leaveList } from '../../sync/flows/membershipFlows';
 import { useServerAction } from '../shared/useServerAction';
 
 type LeaveOption = 'withCopy' | 'withoutCopy';

@@ -1,7 +1,7 @@
 import { advanceClock, launchPair } from '../../../tests/support/syncDevice';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../domain/dates/time';
 import { getRecordKey } from '../../store/persistence/cacheStorage';
-import { COMMIT_TIMEOUT_MS } from '../queueWorker';
+import { COMMIT_TIMEOUT_MS } from '../engine/queueWorker';
 
 async function launchPairWithTask() {
   const pair = await launchPair();

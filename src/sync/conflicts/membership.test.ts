@@ -3,7 +3,7 @@ import { createTask, LIST_ID, NOW_MS } from '../../../tests/support/factories';
 import { createFakeServer } from '../../../tests/support/fakeServer';
 import { advanceClock, createSyncDevice } from '../../../tests/support/syncDevice';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../domain/dates/time';
-import { joinList } from '../membershipFlows';
+import { joinList } from '../flows/membershipFlows';
 
 /** Launches Sam on a solo list, beside Maya's list with a task that is a year old. */
 async function launchJoiner() {

@@ -4,7 +4,7 @@ import { connectAdmin } from '../../../dev/adminConnection';
 import { createFakeCredential } from '../../../dev/testLogins';
 import { findAddressOwnerId } from '../../../functions/src/account/accountAddresses';
 import { findAuthUser } from '../../../functions/src/authUsers';
-import { deleteAccount } from '../../../src/sync/accountSession';
+import { deleteAccount } from '../../../src/sync/flows/accountSession';
 import { createAddress, fetchEmailCode } from '../../support/accountEmail';
 import { expectRefusal } from '../../support/accountFunctions';
 import { createAccountClient, startAccountClient } from '../../support/emulatorAccount';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase-admin/app';
 
 import { connectAdmin } from '../../../dev/adminConnection';
-import { signOut } from '../../../src/sync/accountSession';
+import { signOut } from '../../../src/sync/flows/accountSession';
 import { createAddress } from '../../support/accountEmail';
 import { startAccountClient } from '../../support/emulatorAccount';
 

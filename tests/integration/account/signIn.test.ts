@@ -7,7 +7,7 @@ import { findAuthUser } from '../../../functions/src/authUsers';
 import type { SignInMethod } from '../../../src/domain/account/account';
 import { DEFAULT_PROFILE } from '../../../src/domain/members/member';
 import { selectHasLostCredentials } from '../../../src/store/syncSelectors';
-import { deleteAccount } from '../../../src/sync/accountSession';
+import { deleteAccount } from '../../../src/sync/flows/accountSession';
 import { expectPrompt } from '../../support/accountDevice';
 import { createAddress } from '../../support/accountEmail';
 import { createAccountClient, startAccountClient } from '../../support/emulatorAccount';

@@ -1,7 +1,7 @@
 import { collection, doc, getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 
 import { selectDoneEntries } from '../../../src/store/doneSelectors';
-import { fetchInvite, joinList, leaveList } from '../../../src/sync/membershipFlows';
+import { fetchInvite, joinList, leaveList } from '../../../src/sync/flows/membershipFlows';
 import { startClient, startPairedClients } from '../../support/emulatorClient';
 import { createOperation } from '../../support/factories';
 import { matchErrorCode, readListContent } from '../../support/membershipServer';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/dates/time';
 import { assigneeRoleSchema } from '../../../src/domain/members/assignee';
-import { COMMIT_TIMEOUT_MS } from '../../../src/sync/queueWorker';
+import { COMMIT_TIMEOUT_MS } from '../../../src/sync/engine/queueWorker';
 import type { ListenerName, RequestFault } from '../fakeNetwork';
 import {
   createAfterDoneRule,

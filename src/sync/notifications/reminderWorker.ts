@@ -4,10 +4,10 @@ import {
   getFirstReminderDate,
   getReminderTimesMs,
   type ReminderSchedule,
-} from '../domain/notifications/reminder';
-import type { TimeoutHandle } from '../services/platform';
-import { getProfile } from '../store/session';
-import { selectMemberIds, selectOpenTasks } from '../store/taskSelectors';
+} from '../../domain/notifications/reminder';
+import type { TimeoutHandle } from '../../services/platform';
+import { getProfile } from '../../store/session';
+import { selectMemberIds, selectOpenTasks } from '../../store/taskSelectors';
 import type { NotificationContext } from './notificationController';
 
 /** Keeps the work out of a touch's frame and its animation, and merges a burst of changes. */

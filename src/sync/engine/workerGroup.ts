@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { Scope } from '../services/server';
+import type { Scope } from '../../services/server';
 import type { SyncWorker } from './syncWorker';
 
 export interface WorkerGroup {

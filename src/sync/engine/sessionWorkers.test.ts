@@ -1,8 +1,8 @@
-import { createFakeServer } from '../../tests/support/fakeServer';
-import { advanceClock, createSyncDevice, launchPair } from '../../tests/support/syncDevice';
-import { MINUTE_MS, SECOND_MS } from '../domain/dates/time';
-import { selectHasLostCredentials } from '../store/syncSelectors';
-import { selectTaskSections } from '../store/taskSelectors';
+import { createFakeServer } from '../../../tests/support/fakeServer';
+import { advanceClock, createSyncDevice, launchPair } from '../../../tests/support/syncDevice';
+import { MINUTE_MS, SECOND_MS } from '../../domain/dates/time';
+import { selectHasLostCredentials } from '../../store/syncSelectors';
+import { selectTaskSections } from '../../store/taskSelectors';
 
 describe.each(['setConnected', 'setServerReachable'] as const)(
   'a first launch after %s(false)',

@@ -3,9 +3,9 @@ import {
   expectPrompt,
   SAVED_MEMBER_ID,
   startAccountDevice,
-} from '../../tests/support/accountDevice';
-import { getOpenTitles } from '../../tests/support/openTitles';
-import { ServerError } from '../domain/serverError';
+} from '../../../tests/support/accountDevice';
+import { getOpenTitles } from '../../../tests/support/openTitles';
+import { ServerError } from '../../domain/serverError';
 import { continueWithProvider, requestEmailCode, submitEmailCode } from './accountSignIn';
 
 const CODE = { email: 'maya@example.com', code: '123456' };

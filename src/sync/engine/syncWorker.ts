@@ -1,8 +1,8 @@
-import { getServerErrorCode } from '../domain/serverError';
-import type { Operation } from '../domain/tasks/operation';
-import type { SyncServices } from '../services/services';
-import type { ListStore } from '../store/listState';
-import type { Persistence } from '../store/persistence/persistence';
+import { getServerErrorCode } from '../../domain/serverError';
+import type { Operation } from '../../domain/tasks/operation';
+import type { SyncServices } from '../../services/services';
+import type { ListStore } from '../../store/listState';
+import type { Persistence } from '../../store/persistence/persistence';
 
 export interface SyncContext {
   store: ListStore;

@@ -1,8 +1,8 @@
-import { LIST_ID, NOW_MS } from '../../tests/support/factories';
-import { advanceClock, launchPair } from '../../tests/support/syncDevice';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../domain/dates/time';
-import { ServerError } from '../domain/serverError';
-import { selectIsOffline } from '../store/syncSelectors';
+import { LIST_ID, NOW_MS } from '../../../tests/support/factories';
+import { advanceClock, launchPair } from '../../../tests/support/syncDevice';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/dates/time';
+import { ServerError } from '../../domain/serverError';
+import { selectIsOffline } from '../../store/syncSelectors';
 import { DISCONNECT_GRACE_MS } from './listenerWorkers';
 
 test.each(['subscribeToTasks', 'subscribeToCompletionEvents'] as const)(

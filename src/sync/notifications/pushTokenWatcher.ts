@@ -1,8 +1,8 @@
-import type { PushSubscription } from '../services/notifications';
-import type { Unsubscribe } from '../services/platform';
-import type { ListState } from '../store/listState';
-import { getProfile } from '../store/session';
-import { selectAuthorizedScope } from '../store/syncSelectors';
+import type { PushSubscription } from '../../services/notifications';
+import type { Unsubscribe } from '../../services/platform';
+import type { ListState } from '../../store/listState';
+import { getProfile } from '../../store/session';
+import { selectAuthorizedScope } from '../../store/syncSelectors';
 import type { NotificationContext } from './notificationController';
 
 /** Null before the first sync, because the cached profile may hold a token that the server cleared. */

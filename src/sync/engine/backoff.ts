@@ -1,5 +1,5 @@
-import { SECOND_MS } from '../domain/dates/time';
-import type { TimeoutHandle } from '../services/platform';
+import { SECOND_MS } from '../../domain/dates/time';
+import type { TimeoutHandle } from '../../services/platform';
 
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 300 * SECOND_MS;

@@ -1,13 +1,13 @@
-import { SECOND_MS } from '../domain/dates/time';
-import type { MergeStrategy } from '../domain/members/membershipRequests';
-import { getServerErrorCode } from '../domain/serverError';
-import type { AccountServices, PendingSignIn } from '../services/account';
-import type { PushService } from '../services/notifications';
-import type { SyncServices } from '../services/services';
-import { clearSession, clearSessionKeepingTasks } from '../store/sessionTransitions';
-import { selectHasLostCredentials, selectIsOffline } from '../store/syncSelectors';
-import type { Client } from './client';
-import { applyTimeout } from './timeout';
+import { SECOND_MS } from '../../domain/dates/time';
+import type { MergeStrategy } from '../../domain/members/membershipRequests';
+import { getServerErrorCode } from '../../domain/serverError';
+import type { AccountServices, PendingSignIn } from '../../services/account';
+import type { PushService } from '../../services/notifications';
+import type { SyncServices } from '../../services/services';
+import { clearSession, clearSessionKeepingTasks } from '../../store/sessionTransitions';
+import { selectHasLostCredentials, selectIsOffline } from '../../store/syncSelectors';
+import type { Client } from '../client';
+import { applyTimeout } from '../timeout';
 
 // The flows that replace the device's member.
 

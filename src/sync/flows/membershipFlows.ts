@@ -1,17 +1,17 @@
-import { SECOND_MS } from '../domain/dates/time';
+import { SECOND_MS } from '../../domain/dates/time';
 import type {
   CreateInviteRequest,
   Invite,
   InvitePreview,
   JoinListRequest,
   LeaveListRequest,
-} from '../domain/members/membershipRequests';
-import { getServerErrorCode, ServerError } from '../domain/serverError';
-import type { SyncServices } from '../services/services';
-import { receiveMember } from '../store/sessionTransitions';
-import { selectHasLostCredentials } from '../store/syncSelectors';
-import { selectOpenTasks } from '../store/taskSelectors';
-import type { Client } from './client';
+} from '../../domain/members/membershipRequests';
+import { getServerErrorCode, ServerError } from '../../domain/serverError';
+import type { SyncServices } from '../../services/services';
+import { receiveMember } from '../../store/sessionTransitions';
+import { selectHasLostCredentials } from '../../store/syncSelectors';
+import { selectOpenTasks } from '../../store/taskSelectors';
+import type { Client } from '../client';
 
 export const PUSH_TIMEOUT_MS = 20 * SECOND_MS;
 

@@ -1,5 +1,5 @@
-import type { PushService, ReceivedNotification } from '../services/notifications';
-import type { TimeoutHandle, Unsubscribe } from '../services/platform';
+import type { PushService, ReceivedNotification } from '../../services/notifications';
+import type { TimeoutHandle, Unsubscribe } from '../../services/platform';
 
 /** Notifications that are less than this far apart belong to one burst. */
 export const BURST_GAP_MS = 1500;

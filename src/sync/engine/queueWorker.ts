@@ -1,12 +1,12 @@
-import { SECOND_MS } from '../domain/dates/time';
-import { getServerErrorCode } from '../domain/serverError';
-import type { PendingOp } from '../domain/tasks/operation';
-import type { CommitResult, Scope } from '../services/server';
-import { acknowledgeOperation, countFailedAttempt } from '../store/queueTransitions';
-import { FAILING_ATTEMPT_COUNT } from '../store/syncSelectors';
+import { SECOND_MS } from '../../domain/dates/time';
+import { getServerErrorCode } from '../../domain/serverError';
+import type { PendingOp } from '../../domain/tasks/operation';
+import type { CommitResult, Scope } from '../../services/server';
+import { acknowledgeOperation, countFailedAttempt } from '../../store/queueTransitions';
+import { FAILING_ATTEMPT_COUNT } from '../../store/syncSelectors';
+import { applyTimeout } from '../timeout';
 import { createBackoff, type Backoff } from './backoff';
 import { setServerReachable, type SyncContext, type SyncWorker } from './syncWorker';
-import { applyTimeout } from './timeout';
 
 export const COMMIT_TIMEOUT_MS = 15 * SECOND_MS;
 const MAX_CONCURRENT_COMMITS = 8;

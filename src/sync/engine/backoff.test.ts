@@ -1,5 +1,5 @@
-import { advanceClock } from '../../tests/support/syncDevice';
-import { SECOND_MS } from '../domain/dates/time';
+import { advanceClock } from '../../../tests/support/syncDevice';
+import { SECOND_MS } from '../../domain/dates/time';
 import { createBackoff, getRetryDelayMs } from './backoff';
 
 test('doubles the delay from 2 s up to 300 s', () => {

@@ -1,10 +1,10 @@
-import { SECOND_MS } from '../domain/dates/time';
-import type { Scope } from '../services/server';
-import { acknowledgeProfile, receiveMember, receiveUser } from '../store/sessionTransitions';
-import { selectHasPendingProfile } from '../store/syncSelectors';
+import { SECOND_MS } from '../../domain/dates/time';
+import type { Scope } from '../../services/server';
+import { acknowledgeProfile, receiveMember, receiveUser } from '../../store/sessionTransitions';
+import { selectHasPendingProfile } from '../../store/syncSelectors';
+import { applyTimeout } from '../timeout';
 import { startRequestWorker } from './requestWorker';
 import type { SyncContext, SyncWorker } from './syncWorker';
-import { applyTimeout } from './timeout';
 
 const PROFILE_TIMEOUT_MS = 15 * SECOND_MS;
 

@@ -2,9 +2,9 @@ import {
   DEVICE_MEMBER_ID,
   SAVED_MEMBER_ID,
   startAccountDevice,
-} from '../../tests/support/accountDevice';
-import { createPendingSignIn, EMAIL_ACCOUNT } from '../../tests/support/fakeAccountServices';
-import { getOpenTitles } from '../../tests/support/openTitles';
+} from '../../../tests/support/accountDevice';
+import { createPendingSignIn, EMAIL_ACCOUNT } from '../../../tests/support/fakeAccountServices';
+import { getOpenTitles } from '../../../tests/support/openTitles';
 import {
   continueOnNewList,
   deleteAccount,

@@ -1,4 +1,4 @@
-import type { ListState } from '../store/listState';
+import type { ListState } from '../../store/listState';
 import { createBackoff } from './backoff';
 import { recordFailure, setServerReachable, type SyncContext, type SyncWorker } from './syncWorker';
 

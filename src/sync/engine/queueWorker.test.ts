@@ -1,8 +1,8 @@
-import { createTaskFields, NOW_MS } from '../../tests/support/factories';
-import { advanceClock, launchPair, type SyncDevice } from '../../tests/support/syncDevice';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../domain/dates/time';
-import { ServerError } from '../domain/serverError';
-import { selectFailingTaskIds, selectIsOffline } from '../store/syncSelectors';
+import { createTaskFields, NOW_MS } from '../../../tests/support/factories';
+import { advanceClock, launchPair, type SyncDevice } from '../../../tests/support/syncDevice';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/dates/time';
+import { ServerError } from '../../domain/serverError';
+import { selectFailingTaskIds, selectIsOffline } from '../../store/syncSelectors';
 import { COMMIT_TIMEOUT_MS } from './queueWorker';
 
 /** Returns the time of each later commit by `device`, in seconds since `NOW_MS`. */

@@ -1,16 +1,21 @@
-import { DAY_MS, SECOND_MS } from '../domain/dates/time';
-import type { Member } from '../domain/members/member';
-import type { ChangeEvent } from '../domain/tasks/changeEvent';
-import type { Task } from '../domain/tasks/task';
-import type { TimeoutHandle, Unsubscribe } from '../services/platform';
-import type { Observer, Scope } from '../services/server';
-import { HISTORY_MS, receiveEvents, receiveTasks, replaceRecords } from '../store/cacheTransitions';
-import type { Cursors, ListState } from '../store/listState';
-import { receiveMember, receivePartner } from '../store/sessionTransitions';
+import { DAY_MS, SECOND_MS } from '../../domain/dates/time';
+import type { Member } from '../../domain/members/member';
+import type { ChangeEvent } from '../../domain/tasks/changeEvent';
+import type { Task } from '../../domain/tasks/task';
+import type { TimeoutHandle, Unsubscribe } from '../../services/platform';
+import type { Observer, Scope } from '../../services/server';
+import {
+  HISTORY_MS,
+  receiveEvents,
+  receiveTasks,
+  replaceRecords,
+} from '../../store/cacheTransitions';
+import type { Cursors, ListState } from '../../store/listState';
+import { receiveMember, receivePartner } from '../../store/sessionTransitions';
+import { applyTimeout } from '../timeout';
 import { createBackoff } from './backoff';
 import { startRequestWorker } from './requestWorker';
 import { recordFailure, setServerReachable, type SyncContext, type SyncWorker } from './syncWorker';
-import { applyTimeout } from './timeout';
 
 /** Listeners resume this long before their cursor, to cover writes that commit out of order. */
 const CURSOR_OVERLAP_MS = 60 * SECOND_MS;

@@ -1,10 +1,10 @@
-import { SECOND_MS, type LocalDate } from '../domain/dates/time';
-import type { TaskPayload } from '../domain/notifications/notificationPayload';
-import { getEffectiveDueDate, isReady } from '../domain/tasks/task';
-import { selectDoneEntries } from '../store/doneSelectors';
-import type { ListState } from '../store/listState';
-import type { Client } from './client';
-import { waitForState } from './timeout';
+import { SECOND_MS, type LocalDate } from '../../domain/dates/time';
+import type { TaskPayload } from '../../domain/notifications/notificationPayload';
+import { getEffectiveDueDate, isReady } from '../../domain/tasks/task';
+import { selectDoneEntries } from '../../store/doneSelectors';
+import type { ListState } from '../../store/listState';
+import type { Client } from '../client';
+import { waitForState } from '../timeout';
 
 export const TARGET_SYNC_TIMEOUT_MS = 5 * SECOND_MS;
 

@@ -1,7 +1,8 @@
-import type { Unsubscribe } from '../services/platform';
-import type { ListState } from '../store/listState';
-import { receiveUser } from '../store/sessionTransitions';
-import { selectAuthorizedScope, selectIsSynced } from '../store/syncSelectors';
+import type { Unsubscribe } from '../../services/platform';
+import type { ListState } from '../../store/listState';
+import { receiveUser } from '../../store/sessionTransitions';
+import { selectAuthorizedScope, selectIsSynced } from '../../store/syncSelectors';
+import { waitForState } from '../timeout';
 import {
   expireCursors,
   startListListeners,
@@ -11,7 +12,6 @@ import {
 import { startQueueWorker } from './queueWorker';
 import { startMembershipWorker, startProfileWorker, startSignInWorker } from './sessionWorkers';
 import { recordFailure, type SyncContext, type SyncWorker } from './syncWorker';
-import { waitForState } from './timeout';
 import { createWorkerGroup } from './workerGroup';
 
 export interface SyncEngine {

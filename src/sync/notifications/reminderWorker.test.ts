@@ -1,7 +1,7 @@
-import { createTaskFields } from '../../tests/support/factories';
-import { createNotificationDevice } from '../../tests/support/notificationDevice';
-import { createWeekdayRule } from '../../tests/support/repeatRules';
-import { DEFAULT_PROFILE } from '../domain/members/member';
+import { createTaskFields } from '../../../tests/support/factories';
+import { createNotificationDevice } from '../../../tests/support/notificationDevice';
+import { createWeekdayRule } from '../../../tests/support/repeatRules';
+import { DEFAULT_PROFILE } from '../../domain/members/member';
 import { RESCHEDULE_DELAY_MS } from './reminderWorker';
 
 const WEDNESDAY = '2027-01-13';

@@ -1,19 +1,19 @@
-import type { AccountIntent, ProviderName, SignInMethod } from '../domain/account/account';
-import type { VerifyEmailCodeRequest } from '../domain/account/accountRequests';
-import { SECOND_MS } from '../domain/dates/time';
-import type { MergeStrategy } from '../domain/members/membershipRequests';
-import { ServerError } from '../domain/serverError';
-import type { PendingSignIn, ProviderCredential } from '../services/account';
-import type { ListState } from '../store/listState';
-import { selectAuthorizedScope, selectHasLostCredentials } from '../store/syncSelectors';
-import { selectOpenTasks } from '../store/taskSelectors';
+import type { AccountIntent, ProviderName, SignInMethod } from '../../domain/account/account';
+import type { VerifyEmailCodeRequest } from '../../domain/account/accountRequests';
+import { SECOND_MS } from '../../domain/dates/time';
+import type { MergeStrategy } from '../../domain/members/membershipRequests';
+import { ServerError } from '../../domain/serverError';
+import type { PendingSignIn, ProviderCredential } from '../../services/account';
+import type { ListState } from '../../store/listState';
+import { selectAuthorizedScope, selectHasLostCredentials } from '../../store/syncSelectors';
+import { selectOpenTasks } from '../../store/taskSelectors';
+import { waitForState } from '../timeout';
 import {
   awaitOptionalRequest,
   continueOnNewList,
   switchAccount,
   type AccountContext,
 } from './accountSession';
-import { waitForState } from './timeout';
 
 // The flows that save an account or sign in to one.
 

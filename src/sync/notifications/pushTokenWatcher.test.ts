@@ -1,6 +1,6 @@
-import { createTaskFields } from '../../tests/support/factories';
-import { createNotificationDevice } from '../../tests/support/notificationDevice';
-import { clearSession } from '../store/sessionTransitions';
+import { createTaskFields } from '../../../tests/support/factories';
+import { createNotificationDevice } from '../../../tests/support/notificationDevice';
+import { clearSession } from '../../store/sessionTransitions';
 import { watchPushToken } from './pushTokenWatcher';
 
 const NEW_SUBSCRIPTION = { id: 'token-2', platform: 'android' } as const;

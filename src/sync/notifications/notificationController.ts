@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { NotificationServices, PermissionState } from '../services/notifications';
-import type { SyncServices } from '../services/services';
-import type { Client } from './client';
+import type { NotificationServices, PermissionState } from '../../services/notifications';
+import type { SyncServices } from '../../services/services';
+import type { Client } from '../client';
 import { startReminderWorker, type ReminderWorker } from './reminderWorker';
 
 /** Holds null until the system has answered. */

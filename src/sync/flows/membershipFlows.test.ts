@@ -1,14 +1,14 @@
-import { LIST_ID, MEMBER_ID } from '../../tests/support/factories';
+import { LIST_ID, MEMBER_ID } from '../../../tests/support/factories';
 import {
   createRefusal,
   INVITER_CODE,
   INVITER_LIST_ID,
   mockMembershipApi,
   NEW_SOLO_LIST_ID,
-} from '../../tests/support/fakeMembershipApi';
-import { createFakeServer } from '../../tests/support/fakeServer';
-import { advanceClock, createSyncDevice } from '../../tests/support/syncDevice';
-import { getServerErrorCode } from '../domain/serverError';
+} from '../../../tests/support/fakeMembershipApi';
+import { createFakeServer } from '../../../tests/support/fakeServer';
+import { advanceClock, createSyncDevice } from '../../../tests/support/syncDevice';
+import { getServerErrorCode } from '../../domain/serverError';
 import { fetchInvite, joinList, leaveList, PUSH_TIMEOUT_MS, requestJoin } from './membershipFlows';
 
 const code = INVITER_CODE;
