@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 
-import { advanceTime, pressByRole, pressTab, renderApp } from './tests/support/renderApp';
+import { advanceTime, pressByRole, pressTab, renderApp } from './tests/support/screens/renderApp';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 

@@ -4,13 +4,15 @@ import { render } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { AppRegistry } from 'react-native';
 
-import './tests/support/fakeLauncher';
-import { queryRow, submitDraft } from './tests/support/listScreen';
-import { advanceTime } from './tests/support/renderApp';
+import './tests/support/fakes/fakeLauncher';
+import { queryRow, submitDraft } from './tests/support/screens/listScreen';
+import { advanceTime } from './tests/support/screens/renderApp';
 
 // Only the native side is mocked: the adapters and the Firebase SDK are the production ones.
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
-jest.mock('expo-notifications', () => jest.requireActual('./tests/support/expoNotificationsMock'));
+jest.mock('expo-notifications', () =>
+  jest.requireActual('./tests/support/jest/expoNotificationsMock'),
+);
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe/Berlin' }] }));

@@ -1,7 +1,7 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
-const FAIL_ON_CONSOLE = '<rootDir>/tests/support/failOnConsole.ts';
+const FAIL_ON_CONSOLE = '<rootDir>/tests/support/jest/failOnConsole.ts';
 const GESTURE_HANDLER_SOURCE = '<rootDir>/node_modules/react-native-gesture-handler/src';
 
 /** Name prefixes of the packages that are published as ES modules, JSX or TypeScript. */
@@ -47,7 +47,7 @@ function createPhoneProject(platform, preset) {
       '/node_modules/@react-native/babel-preset/',
     ],
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/tests/support/emptyModule.ts',
+      '\\.css$': '<rootDir>/tests/support/jest/emptyModule.ts',
       // One copy of the library, so that jest-utils sees the handlers that components register.
       '^react-native-gesture-handler$': `${GESTURE_HANDLER_SOURCE}/index.ts`,
       '^react-native-gesture-handler/jest-utils$': `${GESTURE_HANDLER_SOURCE}/jestUtils`,
@@ -55,7 +55,7 @@ function createPhoneProject(platform, preset) {
     },
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
-      '<rootDir>/tests/support/nativeModuleMocks.ts',
+      '<rootDir>/tests/support/jest/nativeModuleMocks.ts',
     ],
     setupFilesAfterEnv: [FAIL_ON_CONSOLE],
   };

@@ -1,4 +1,4 @@
-import { createWeekdayRule } from '../../tests/support/repeatRules';
+import { createWeekdayRule } from '../../tests/support/fixtures/repeatRules';
 import { getOverdueDate } from './recurrence';
 import { createInitialTask } from './reducer/editing';
 import { getScheduleFields } from './reducer/scheduleFields';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { calendarRuleArbitrary } from '../../tests/support/repeatRules';
+import { calendarRuleArbitrary } from '../../tests/support/fixtures/repeatRules';
 import { addDays, getLaterDate, getWeekday } from './dates/localDate';
 import type { LocalDate } from './dates/time';
 import { getAnchorDate, getNextDueDate } from './recurrence';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { repeatRuleArbitrary } from '../../tests/support/repeatRules';
+import { repeatRuleArbitrary } from '../../tests/support/fixtures/repeatRules';
 import { formatRepeatRule } from './repeat/repeatLabel';
 import { parseRepeatPhrase } from './repeatPhrase';
 

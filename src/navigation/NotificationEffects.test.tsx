@@ -1,15 +1,15 @@
 import { act, screen, within } from '@testing-library/react-native';
 
 import type { ListBuilder } from '../../dev/sampleData/listBuilder';
-import { LIST_ID } from '../../tests/support/factories';
-import { pressCircle } from '../../tests/support/listScreen';
+import { LIST_ID } from '../../tests/support/fixtures/factories';
+import { pressCircle } from '../../tests/support/screens/listScreen';
 import {
   advanceTime,
   getTask,
   pressByRole,
   pressTab,
   renderApp,
-} from '../../tests/support/renderApp';
+} from '../../tests/support/screens/renderApp';
 import { TAB_ROLE } from '../components/TabBar';
 import type {
   NotificationKind,

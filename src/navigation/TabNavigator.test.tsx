@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { renderApp } from '../../tests/support/renderApp';
+import { renderApp } from '../../tests/support/screens/renderApp';
 import { TAB_ROLE } from '../components/TabBar';
 
 test.each([

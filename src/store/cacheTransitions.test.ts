@@ -5,8 +5,8 @@ import {
   createTask,
   NOW_MS,
   TASK_ID,
-} from '../../tests/support/factories';
-import { applyOperations, attributeToPartner } from '../../tests/support/reducer';
+} from '../../tests/support/fixtures/factories';
+import { applyOperations, attributeToPartner } from '../../tests/support/fixtures/reducer';
 import { DAY_MS } from '../domain/dates/time';
 import {
   evictHistory,

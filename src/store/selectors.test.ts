@@ -5,8 +5,8 @@ import {
   createTask,
   NOW_MS,
   TASK_ID,
-} from '../../tests/support/factories';
-import { createCalendarRule } from '../../tests/support/repeatRules';
+} from '../../tests/support/fixtures/factories';
+import { createCalendarRule } from '../../tests/support/fixtures/repeatRules';
 import { DAY_MS } from '../domain/dates/time';
 import { selectDoneEntries } from './doneSelectors';
 import { changeProfile, clearSession } from './sessionTransitions';

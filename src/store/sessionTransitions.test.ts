@@ -6,8 +6,8 @@ import {
   createTaskFields,
   NOW_MS,
   TASK_ID,
-} from '../../tests/support/factories';
-import { createCalendarRule } from '../../tests/support/repeatRules';
+} from '../../tests/support/fixtures/factories';
+import { createCalendarRule } from '../../tests/support/fixtures/repeatRules';
 import { DAY_MS } from '../domain/dates/time';
 import type { Task } from '../domain/tasks/task';
 import { countFailedAttempt, enqueueOperations } from './queueTransitions';

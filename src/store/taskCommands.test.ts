@@ -1,7 +1,7 @@
-import { createTaskFields, NOW_MS, TODAY } from '../../tests/support/factories';
-import { getOpenTitles } from '../../tests/support/openTitles';
-import { createAfterDoneRule, WEEKLY_RULE } from '../../tests/support/repeatRules';
-import { advanceClock, launchPair, type SyncDevice } from '../../tests/support/syncDevice';
+import { getOpenTitles } from '../../tests/support/devices/openTitles';
+import { advanceClock, launchPair, type SyncDevice } from '../../tests/support/devices/syncDevice';
+import { createTaskFields, NOW_MS, TODAY } from '../../tests/support/fixtures/factories';
+import { createAfterDoneRule, WEEKLY_RULE } from '../../tests/support/fixtures/repeatRules';
 import { DAY_MS } from '../domain/dates/time';
 import type { TaskFields } from '../domain/tasks/operation';
 

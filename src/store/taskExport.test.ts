@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBuilder';
-import { LIST_ID, MEMBER_ID, MEMBER_IDS, PARTNER_ID } from '../../tests/support/factories';
+import { LIST_ID, MEMBER_ID, MEMBER_IDS, PARTNER_ID } from '../../tests/support/fixtures/factories';
 import { DAY_MS } from '../domain/dates/time';
 import { DEFAULT_PROFILE } from '../domain/members/member';
 import { createInitialListState } from './listState';

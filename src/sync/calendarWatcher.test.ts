@@ -1,6 +1,6 @@
-import { NOW_MS, TODAY } from '../../tests/support/factories';
-import { createCalendarRule } from '../../tests/support/repeatRules';
-import { advanceClock, launchPair } from '../../tests/support/syncDevice';
+import { advanceClock, launchPair } from '../../tests/support/devices/syncDevice';
+import { NOW_MS, TODAY } from '../../tests/support/fixtures/factories';
+import { createCalendarRule } from '../../tests/support/fixtures/repeatRules';
 import { DAY_MS, MINUTE_MS } from '../domain/dates/time';
 import { selectTaskSections } from '../store/taskSelectors';
 

@@ -1,6 +1,6 @@
-import { createFakeDevice } from '../../tests/support/fakeDevice';
-import { createFakeServer } from '../../tests/support/fakeServer';
-import { advanceClock, launchPair } from '../../tests/support/syncDevice';
+import { advanceClock, launchPair } from '../../tests/support/devices/syncDevice';
+import { createFakeDevice } from '../../tests/support/fakes/fakeDevice';
+import { createFakeServer } from '../../tests/support/fakes/fakeServer';
 import { SECOND_MS } from '../domain/dates/time';
 import { createClient } from './client';
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import type { SyncDevice } from '../../tests/support/devices/syncDevice';
 import {
   expectDevicesToEqualServer,
   expectDoneToMatchTasks,
@@ -11,7 +12,6 @@ import {
 } from '../../tests/support/simulation/invariants';
 import { runSchedule } from '../../tests/support/simulation/runSchedule';
 import { scheduleArbitrary } from '../../tests/support/simulation/steps';
-import type { SyncDevice } from '../../tests/support/syncDevice';
 import { MINUTE_MS, SECOND_MS } from '../domain/dates/time';
 
 const RUN_COUNT = Number(process.env.SIMULATION_RUN_COUNT ?? 200);

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking, TextInput } from 'react-native';
 
-import { addWidget, getClickArea } from '../../tests/support/fakeLauncher';
-import { advanceTime, pressByRole, renderApp } from '../../tests/support/renderApp';
-import { createWidgetDevice } from '../../tests/support/widgetDevice';
+import { createWidgetDevice } from '../../tests/support/devices/widgetDevice';
+import { addWidget, getClickArea } from '../../tests/support/fakes/fakeLauncher';
+import { advanceTime, pressByRole, renderApp } from '../../tests/support/screens/renderApp';
 import { RowHighlight } from '../components/RowHighlight';
 import { MINUTE_MS } from '../domain/dates/time';
 import { registerWidget } from './registerWidget';

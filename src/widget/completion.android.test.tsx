@@ -1,3 +1,4 @@
+import { createWidgetDevice, startHeadlessProcess } from '../../tests/support/devices/widgetDevice';
 import {
   addWidget,
   getClickArea,
@@ -7,8 +8,7 @@ import {
   setAppState,
   tapClickArea,
   tapComplete,
-} from '../../tests/support/fakeLauncher';
-import { createWidgetDevice, startHeadlessProcess } from '../../tests/support/widgetDevice';
+} from '../../tests/support/fakes/fakeLauncher';
 import { DAY_MS } from '../domain/dates/time';
 import { PUSH_TIMEOUT_MS, ROW_LOCK_DURATION_MS } from './widgetController';
 

@@ -1,6 +1,7 @@
 import { PixelRatio } from 'react-native';
 
 import type { ListBuilder } from '../../dev/sampleData/listBuilder';
+import { createWidgetDevice } from '../../tests/support/devices/widgetDevice';
 import {
   addWidget,
   flattenTree,
@@ -11,8 +12,7 @@ import {
   LARGE_SIZE,
   resizeWidget,
   WIDGET_ID,
-} from '../../tests/support/fakeLauncher';
-import { createWidgetDevice } from '../../tests/support/widgetDevice';
+} from '../../tests/support/fakes/fakeLauncher';
 import type { Preferences } from '../domain/preferences';
 import { MEMBER_COLORS } from '../theme/colors';
 import { THEMES } from '../theme/palettes';

@@ -1,3 +1,4 @@
+import { createWidgetDevice, startHeadlessProcess } from '../../tests/support/devices/widgetDevice';
 import {
   addWidget,
   getDrawing,
@@ -10,8 +11,7 @@ import {
   setAppState,
   tapComplete,
   WIDGET_ID,
-} from '../../tests/support/fakeLauncher';
-import { createWidgetDevice, startHeadlessProcess } from '../../tests/support/widgetDevice';
+} from '../../tests/support/fakes/fakeLauncher';
 import { DAY_MS } from '../domain/dates/time';
 import { clearSession } from '../store/sessionTransitions';
 import { THEMES } from '../theme/palettes';

@@ -1,5 +1,5 @@
-import { registerComponent, registerHeadlessTask } from '../../tests/support/fakeLauncher';
-import { createWidgetDevice } from '../../tests/support/widgetDevice';
+import { createWidgetDevice } from '../../tests/support/devices/widgetDevice';
+import { registerComponent, registerHeadlessTask } from '../../tests/support/fakes/fakeLauncher';
 
 test('registers nothing on iOS', async () => {
   const { services } = await createWidgetDevice();

@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-import { createAddress, getWrongCode } from '../support/accountEmail';
 import {
   continueWithEmail,
   continueWithProvider,
@@ -8,7 +7,7 @@ import {
   openAccount,
   removeCredentials,
   sendCode,
-} from '../support/accountPreview';
+} from '../support/browser/accountPreview';
 import {
   addTask,
   expectHeading,
@@ -18,7 +17,8 @@ import {
   test,
   waitForMember,
   type OpenDevice,
-} from '../support/preview';
+} from '../support/browser/preview';
+import { createAddress, getWrongCode } from '../support/emulator/accountEmail';
 
 function continueWith(page: Page, method: string, email: string) {
   return method === 'email'

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { addSampleHistory } from '../../dev/sampleData/sampleList';
 import { DAY_MS } from '../../src/domain/dates/time';
-import { pairThroughInviteScreen } from '../support/pairing';
+import { pairThroughInviteScreen } from '../support/browser/pairing';
 import {
   addTask,
   completeTask,
@@ -11,7 +11,7 @@ import {
   openTab,
   seedList,
   test,
-} from '../support/preview';
+} from '../support/browser/preview';
 
 test('Untick reopens a task that the partner completed', async ({ openDevice }) => {
   const [mayaPage, samPage] = await Promise.all([openDevice(), openDevice()]);

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
 import { addSampleTasks } from '../../dev/sampleData/sampleList';
-import { pairThroughInviteScreen } from '../support/pairing';
-import { addTask, getTaskRow, openTab, seedList, test } from '../support/preview';
-import { swipeRow } from '../support/swipe';
+import { pairThroughInviteScreen } from '../support/browser/pairing';
+import { addTask, getTaskRow, openTab, seedList, test } from '../support/browser/preview';
+import { swipeRow } from '../support/browser/swipe';
 
 test('acceptance check 1: a fresh install adds a task under Either', async ({ openDevice }) => {
   const page = await openDevice();

@@ -1,7 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
-import { createOpenInvite } from '../support/membershipServer';
-import { createInviteCode, joinWithCode, pairThroughInviteScreen } from '../support/pairing';
+import {
+  createInviteCode,
+  joinWithCode,
+  pairThroughInviteScreen,
+} from '../support/browser/pairing';
 import {
   addTask,
   completeTask,
@@ -12,7 +15,8 @@ import {
   test,
   waitForMember,
   type OpenDevice,
-} from '../support/preview';
+} from '../support/browser/preview';
+import { createOpenInvite } from '../support/emulator/membershipServer';
 
 /** Opens Maya's device with one task, on the Invite screen. */
 async function openInviter(openDevice: OpenDevice) {

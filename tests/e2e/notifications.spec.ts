@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { connectAdmin } from '../../dev/adminConnection';
-import { pairThroughInviteScreen } from '../support/pairing';
+import { pairThroughInviteScreen } from '../support/browser/pairing';
 import {
   addTask,
   completeTask,
@@ -9,9 +9,9 @@ import {
   test,
   waitForMember,
   type OpenDevice,
-} from '../support/preview';
-import { waitForPushToken } from '../support/previewPush';
-import { readPushRecords } from '../support/pushRecords';
+} from '../support/browser/preview';
+import { waitForPushToken } from '../support/browser/previewPush';
+import { readPushRecords } from '../support/emulator/pushRecords';
 
 /** Pairs Maya with Sam, who then accepts the explanation on the List. */
 async function pairWithNotifications(openDevice: OpenDevice) {

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { AUTH_PORT, FIRESTORE_PORT, FUNCTIONS_PORT } from '../../dev/endpoints';
-import { pairThroughInviteScreen } from '../support/pairing';
+import { pairThroughInviteScreen } from '../support/browser/pairing';
 import {
   addTask,
   completeTask,
@@ -9,7 +9,7 @@ import {
   openTab,
   readStoredQueue,
   test,
-} from '../support/preview';
+} from '../support/browser/preview';
 
 function isServerUrl(url: URL) {
   return [AUTH_PORT, FIRESTORE_PORT, FUNCTIONS_PORT].includes(Number(url.port));

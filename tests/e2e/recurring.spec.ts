@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { DAY_MS, MINUTE_MS } from '../../src/domain/dates/time';
-import { pairThroughInviteScreen } from '../support/pairing';
+import { pairThroughInviteScreen } from '../support/browser/pairing';
 import {
   addTask,
   completeTask,
@@ -11,7 +11,7 @@ import {
   readStoredQueue,
   test,
   type OpenDevice,
-} from '../support/preview';
+} from '../support/browser/preview';
 
 /** Pairs Maya and Sam on a list with one recurring task, "Mop". */
 async function openPairedDevices(openDevice: OpenDevice) {

@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import { pairThroughInviteScreen } from '../support/pairing';
-import { addTask, getButton, openTab, test } from '../support/preview';
+import { pairThroughInviteScreen } from '../support/browser/pairing';
+import { addTask, getButton, openTab, test } from '../support/browser/preview';
 
 /** Collects each color that the page's first heading has, from the start of the next launch. */
 async function recordHeadingColors(page: Page) {

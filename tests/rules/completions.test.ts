@@ -2,7 +2,7 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
 import type { OperationResult } from '../../src/domain/reducer/applyOperation';
 import type { Task } from '../../src/domain/tasks/task';
-import { NOW_MS, TODAY } from '../support/factories';
+import { NOW_MS, TODAY } from '../support/fixtures/factories';
 import { deleteAsServer, removePartner } from './environment';
 import {
   COMPLETE,

@@ -5,7 +5,7 @@ import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/
 import { deleteDoc, doc, setDoc, setLogLevel, type DocumentData } from 'firebase/firestore';
 
 import { FIRESTORE_PORT, LOOPBACK_HOST } from '../../dev/endpoints';
-import { createMember, LIST_ID } from '../support/factories';
+import { createMember, LIST_ID } from '../support/fixtures/factories';
 
 // Importing this file registers the hooks that load the rules and reset the data before each test.
 

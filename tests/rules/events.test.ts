@@ -2,7 +2,7 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { Timestamp } from 'firebase/firestore';
 
 import { changeEventSchema, type ChangeEventKind } from '../../src/domain/tasks/changeEvent';
-import { NOW_MS, TODAY } from '../support/factories';
+import { NOW_MS, TODAY } from '../support/fixtures/factories';
 import { deleteAsServer, removePartner, STRANGER_LIST_ID } from './environment';
 import {
   COMPLETE,

@@ -1,8 +1,8 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
 import { addDays } from '../../src/domain/dates/localDate';
-import { NOW_MS, TODAY } from '../support/factories';
-import { createWeekdayRule } from '../support/repeatRules';
+import { NOW_MS, TODAY } from '../support/fixtures/factories';
+import { createWeekdayRule } from '../support/fixtures/repeatRules';
 import { loadRules, readRules } from './environment';
 import { createAdd, createEdit, TOMORROW, writeActions, type Action } from './taskWrites';
 

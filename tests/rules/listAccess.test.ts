@@ -10,7 +10,7 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 
-import { LIST_ID } from '../support/factories';
+import { LIST_ID } from '../support/fixtures/factories';
 import {
   CALLERS,
   getFirestoreAs,

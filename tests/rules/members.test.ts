@@ -14,7 +14,7 @@ import {
 
 import { MAX_DISPLAY_NAME_LENGTH } from '../../src/domain/limits';
 import { DEFAULT_PROFILE } from '../../src/domain/members/member';
-import { createMember, LIST_ID } from '../support/factories';
+import { createMember, LIST_ID } from '../support/fixtures/factories';
 import {
   CALLERS,
   deleteAsServer,

@@ -4,8 +4,8 @@ import { addDays } from '../../src/domain/dates/localDate';
 import { changeEventSchema, type ChangeEvent } from '../../src/domain/tasks/changeEvent';
 import type { Task } from '../../src/domain/tasks/task';
 import { commitOperation } from '../../src/services/firebase/commitOperation';
-import { LIST_ID, NOW_MS, TODAY } from '../support/factories';
-import { repeatRuleArbitrary } from '../support/repeatRules';
+import { LIST_ID, NOW_MS, TODAY } from '../support/fixtures/factories';
+import { repeatRuleArbitrary } from '../support/fixtures/repeatRules';
 import { deleteAsServer, getFirestoreAs, MEMBERS, writeAsServer } from './environment';
 import { toOperation, getEventPath, type Action } from './taskWrites';
 

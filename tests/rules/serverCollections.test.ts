@@ -8,7 +8,7 @@ import {
   type DocumentReference,
 } from 'firebase/firestore';
 
-import { LIST_ID } from '../support/factories';
+import { LIST_ID } from '../support/fixtures/factories';
 import { CALLERS, getReferenceAs, writeAsServer } from './environment';
 
 const COLLECTIONS = ['invites', 'emailCodes', 'rateLimits', 'deliveries', 'quietWindows'];

@@ -3,13 +3,13 @@ import { Timestamp } from 'firebase/firestore';
 
 import { MAX_NOTES_LENGTH, MAX_REPEAT_INTERVAL, MAX_TITLE_LENGTH } from '../../src/domain/limits';
 import { taskSchema, type Task } from '../../src/domain/tasks/task';
-import { NOW_MS, TODAY } from '../support/factories';
+import { NOW_MS, TODAY } from '../support/fixtures/factories';
 import {
   createAfterDoneRule,
   createCalendarRule,
   createMonthDayRule,
   createWeekdayRule,
-} from '../support/repeatRules';
+} from '../support/fixtures/repeatRules';
 import { STRANGER_LIST_ID } from './environment';
 import {
   createAdd,

@@ -14,8 +14,8 @@ import {
   NOW_MS,
   TASK_ID,
   TODAY,
-} from '../support/factories';
-import { createCalendarRule } from '../support/repeatRules';
+} from '../support/fixtures/factories';
+import { createCalendarRule } from '../support/fixtures/repeatRules';
 import { getFirestoreAs, getReferenceAs, type Caller } from './environment';
 
 // A test takes the write that the reducer computes and overrides single fields of it. The write

@@ -5,7 +5,6 @@ import { addSampleTasks } from '../../dev/sampleData/sampleList';
 import { createCodeEmail } from '../../functions/src/account/codeEmail';
 import { getEmailCodeReference } from '../../functions/src/account/emailCodes';
 import { HOUR_MS } from '../../src/domain/dates/time';
-import { createAddress, getWrongCode } from '../support/accountEmail';
 import {
   continueWithEmail,
   continueWithProvider,
@@ -13,7 +12,7 @@ import {
   openAccount,
   removeCredentials,
   sendCode,
-} from '../support/accountPreview';
+} from '../support/browser/accountPreview';
 import {
   addTask,
   expectHeading,
@@ -22,7 +21,8 @@ import {
   seedList,
   test,
   waitForMember,
-} from '../support/preview';
+} from '../support/browser/preview';
+import { createAddress, getWrongCode } from '../support/emulator/accountEmail';
 import { captureOtherWidths, captureState, LONGEST_NAMES, SCREENSHOT_DEVICE } from './capture';
 
 async function captureHeading(page: Page, heading: string, name: string) {

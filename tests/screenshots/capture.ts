@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { MAX_DISPLAY_NAME_LENGTH, MAX_TITLE_LENGTH } from '../../src/domain/limits';
-import type { DeviceOptions } from '../support/preview';
+import type { DeviceOptions } from '../support/browser/preview';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const OTHER_VIEWPORTS = [

@@ -5,7 +5,13 @@ import { createListBuilder, type ListBuilder } from '../../dev/sampleData/listBu
 import { addSampleHistory, addSampleTasks } from '../../dev/sampleData/sampleList';
 import { writeRecords } from '../../dev/sampleData/serverRecords';
 import { DAY_MS, HOUR_MS } from '../../src/domain/dates/time';
-import { openTab, seedList, test, type OpenDevice, type SeedOptions } from '../support/preview';
+import {
+  openTab,
+  seedList,
+  test,
+  type OpenDevice,
+  type SeedOptions,
+} from '../support/browser/preview';
 import {
   captureOtherWidths,
   captureState,

@@ -1,8 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { INVITE_LIFETIME_MS } from '../../src/domain/members/inviteCode';
-import { createPair, createServerMember } from '../support/membershipServer';
-import { openInviteScreen, readInviteCode, submitCode } from '../support/pairing';
+import { openInviteScreen, readInviteCode, submitCode } from '../support/browser/pairing';
 import {
   getButton,
   openTab,
@@ -10,7 +9,8 @@ import {
   test,
   type OpenDevice,
   type SeedOptions,
-} from '../support/preview';
+} from '../support/browser/preview';
+import { createPair, createServerMember } from '../support/emulator/membershipServer';
 import { captureOtherWidths, captureState, LONGEST_NAMES, SCREENSHOT_DEVICE } from './capture';
 
 /** The device keeps the real time, because the server's clock sets a code's expiry. */

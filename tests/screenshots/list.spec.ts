@@ -11,8 +11,8 @@ import {
   seedList,
   test,
   type OpenDevice,
-} from '../support/preview';
-import { dragRow, swipeRow } from '../support/swipe';
+} from '../support/browser/preview';
+import { dragRow, swipeRow } from '../support/browser/swipe';
 import {
   captureOtherWidths,
   captureState,

@@ -3,9 +3,9 @@ import { expect, type Page } from '@playwright/test';
 import { connectAdmin } from '../../dev/adminConnection';
 import { FAKE_TOKEN_KEY, PUSH_RECORDS_COLLECTION } from '../../dev/push/pushRecord';
 import { addSampleTasks } from '../../dev/sampleData/sampleList';
-import { openTab, seedList, test, type OpenDevice } from '../support/preview';
-import { setPermission } from '../support/previewPush';
-import { PUSH_CONTENT } from '../support/pushContent';
+import { openTab, seedList, test, type OpenDevice } from '../support/browser/preview';
+import { setPermission } from '../support/browser/previewPush';
+import { PUSH_CONTENT } from '../support/fixtures/pushContent';
 import {
   captureOtherWidths,
   captureState,

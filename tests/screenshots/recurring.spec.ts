@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { addSampleTasks } from '../../dev/sampleData/sampleList';
 import { DAY_MS } from '../../src/domain/dates/time';
-import { openTab, seedList, test, type SeedOptions } from '../support/preview';
+import { openTab, seedList, test, type SeedOptions } from '../support/browser/preview';
 import {
   captureOtherWidths,
   captureState,

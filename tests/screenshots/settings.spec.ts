@@ -1,8 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { THEMES } from '../../src/theme/palettes';
-import { createAddress } from '../support/accountEmail';
-import { continueWithProvider } from '../support/accountPreview';
+import { continueWithProvider } from '../support/browser/accountPreview';
 import {
   getButton,
   openTab,
@@ -10,7 +9,8 @@ import {
   test,
   type OpenDevice,
   type SeedOptions,
-} from '../support/preview';
+} from '../support/browser/preview';
+import { createAddress } from '../support/emulator/accountEmail';
 import { captureOtherWidths, captureState, LONGEST_NAMES, SCREENSHOT_DEVICE } from './capture';
 
 async function openSettings(openDevice: OpenDevice, options?: SeedOptions) {

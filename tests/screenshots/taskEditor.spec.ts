@@ -5,7 +5,7 @@ import { createListBuilder } from '../../dev/sampleData/listBuilder';
 import { addSampleTasks } from '../../dev/sampleData/sampleList';
 import { writeRecords } from '../../dev/sampleData/serverRecords';
 import type { Task } from '../../src/domain/tasks/task';
-import { getButton, getTaskRow, openTab, seedList, test } from '../support/preview';
+import { getButton, getTaskRow, openTab, seedList, test } from '../support/browser/preview';
 import {
   captureOtherWidths,
   captureState,

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { getLinkOrigin, LOOPBACK_HOST } from '../../dev/endpoints';
-import { test } from '../support/preview';
+import { test } from '../support/browser/preview';
 import { captureOtherWidths, captureState } from './capture';
 
 const PAGES = [

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { addSampleTasks } from '../../dev/sampleData/sampleList';
-import { getTaskRow, seedList, test } from '../support/preview';
+import { getTaskRow, seedList, test } from '../support/browser/preview';
 import {
   captureOtherWidths,
   captureState,

@@ -1,7 +1,7 @@
 import { Provider } from '@parse/node-apn';
 
 import { MAX_DISPLAY_NAME_LENGTH, MAX_TITLE_LENGTH } from '../../../src/domain/limits';
-import { PUSH_CONTENT } from '../../../tests/support/pushContent';
+import { PUSH_CONTENT } from '../../../tests/support/fixtures/pushContent';
 import { createApnsTransport } from './apnsTransport';
 
 jest.mock('@parse/node-apn', () => ({

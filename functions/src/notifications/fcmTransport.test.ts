@@ -1,7 +1,7 @@
 import { FirebaseMessagingError } from 'firebase-admin/messaging';
 
 import { DAY_MS } from '../../../src/domain/dates/time';
-import { PUSH_CONTENT } from '../../../tests/support/pushContent';
+import { PUSH_CONTENT } from '../../../tests/support/fixtures/pushContent';
 import { createFcmTransport } from './fcmTransport';
 
 const send = jest.fn();

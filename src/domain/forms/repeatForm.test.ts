@@ -3,7 +3,7 @@ import {
   createCalendarRule,
   createMonthDayRule,
   createWeekdayRule,
-} from '../../../tests/support/repeatRules';
+} from '../../../tests/support/fixtures/repeatRules';
 import {
   createRepeatForm,
   parseInterval,

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { buildTask } from '../../../tests/support/builtTask';
-import { createOperationContext, TODAY } from '../../../tests/support/factories';
-import { repeatRuleArbitrary } from '../../../tests/support/repeatRules';
+import { buildTask } from '../../../tests/support/fixtures/builtTask';
+import { createOperationContext, TODAY } from '../../../tests/support/fixtures/factories';
+import { repeatRuleArbitrary } from '../../../tests/support/fixtures/repeatRules';
 import { addDays } from '../dates/localDate';
 import { DAY_MS } from '../dates/time';
 import { isSameRepeatRule } from '../recurrence';

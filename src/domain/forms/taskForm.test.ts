@@ -1,6 +1,6 @@
-import { buildTask } from '../../../tests/support/builtTask';
-import { MEMBER_IDS, TODAY } from '../../../tests/support/factories';
-import { createWeekdayRule } from '../../../tests/support/repeatRules';
+import { buildTask } from '../../../tests/support/fixtures/builtTask';
+import { MEMBER_IDS, TODAY } from '../../../tests/support/fixtures/factories';
+import { createWeekdayRule } from '../../../tests/support/fixtures/repeatRules';
 import type { Task } from '../tasks/task';
 import type { RepeatForm } from './repeatForm';
 import {

@@ -1,4 +1,4 @@
-import { createEvent, createTask, NOW_MS, TODAY } from '../../../tests/support/factories';
+import { createEvent, createTask, NOW_MS, TODAY } from '../../../tests/support/fixtures/factories';
 import type { ChangeEvent } from '../tasks/changeEvent';
 import { getCompletions } from './completionHistory';
 

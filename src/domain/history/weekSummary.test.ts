@@ -1,4 +1,4 @@
-import { TODAY } from '../../../tests/support/factories';
+import { TODAY } from '../../../tests/support/fixtures/factories';
 import type { ActorRole } from '../members/assignee';
 import { describeWeek, formatWeekTotal, summarizeWeek } from './weekSummary';
 

@@ -1,5 +1,5 @@
 import { createListBuilder, type ListBuilder } from '../../../dev/sampleData/listBuilder';
-import { LIST_ID, MEMBER_IDS, NOW_MS, TODAY } from '../../../tests/support/factories';
+import { LIST_ID, MEMBER_IDS, NOW_MS, TODAY } from '../../../tests/support/fixtures/factories';
 import { DAY_MS } from '../dates/time';
 import { formatHour, getFirstReminderDate, getReminderTimesMs } from './reminder';
 

@@ -6,9 +6,9 @@ import {
   createTaskFields,
   NOW_MS,
   TODAY,
-} from '../../../tests/support/factories';
-import { applyOperations } from '../../../tests/support/reducer';
-import { createWeekdayRule } from '../../../tests/support/repeatRules';
+} from '../../../tests/support/fixtures/factories';
+import { applyOperations } from '../../../tests/support/fixtures/reducer';
+import { createWeekdayRule } from '../../../tests/support/fixtures/repeatRules';
 import type { OperationOf, TaskFields } from '../tasks/operation';
 import { applyOperation } from './applyOperation';
 import { getOperationTime } from './operationTime';

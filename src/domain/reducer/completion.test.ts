@@ -1,6 +1,11 @@
-import { createOperation, createTask, NOW_MS, TODAY } from '../../../tests/support/factories';
-import { applyOperations, attributeToPartner } from '../../../tests/support/reducer';
-import { createAfterDoneRule, WEEKLY_RULE } from '../../../tests/support/repeatRules';
+import {
+  createOperation,
+  createTask,
+  NOW_MS,
+  TODAY,
+} from '../../../tests/support/fixtures/factories';
+import { applyOperations, attributeToPartner } from '../../../tests/support/fixtures/reducer';
+import { createAfterDoneRule, WEEKLY_RULE } from '../../../tests/support/fixtures/repeatRules';
 
 const weeklyTask = createTask({ repeat: WEEKLY_RULE });
 const completion = createOperation('complete');

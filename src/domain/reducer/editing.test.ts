@@ -1,10 +1,15 @@
-import { createOperation, createTask, NOW_MS, TODAY } from '../../../tests/support/factories';
-import { applyOperations } from '../../../tests/support/reducer';
+import {
+  createOperation,
+  createTask,
+  NOW_MS,
+  TODAY,
+} from '../../../tests/support/fixtures/factories';
+import { applyOperations } from '../../../tests/support/fixtures/reducer';
 import {
   createAfterDoneRule,
   createWeekdayRule,
   WEEKLY_RULE,
-} from '../../../tests/support/repeatRules';
+} from '../../../tests/support/fixtures/repeatRules';
 import type { TaskFields } from '../tasks/operation';
 
 const FRIDAY_RULE = createWeekdayRule([5]);

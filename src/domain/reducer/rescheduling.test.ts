@@ -1,6 +1,14 @@
-import { createOperation, createTask, NOW_MS, TODAY } from '../../../tests/support/factories';
-import { applyOperations } from '../../../tests/support/reducer';
-import { createAfterDoneRule, createCalendarRule } from '../../../tests/support/repeatRules';
+import {
+  createOperation,
+  createTask,
+  NOW_MS,
+  TODAY,
+} from '../../../tests/support/fixtures/factories';
+import { applyOperations } from '../../../tests/support/fixtures/reducer';
+import {
+  createAfterDoneRule,
+  createCalendarRule,
+} from '../../../tests/support/fixtures/repeatRules';
 
 const weeklyTask = createTask({
   repeat: createCalendarRule(1, 'week'),

@@ -6,7 +6,7 @@ import {
   createMonthDayRule,
   createWeekdayRule,
   repeatRuleArbitrary,
-} from '../../../tests/support/repeatRules';
+} from '../../../tests/support/fixtures/repeatRules';
 import { parseRepeatPhrase } from '../repeatPhrase';
 import { describeRepeatRule, formatRepeatRule } from './repeatLabel';
 

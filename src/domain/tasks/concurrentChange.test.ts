@@ -1,5 +1,5 @@
-import { buildTask } from '../../../tests/support/builtTask';
-import { TODAY } from '../../../tests/support/factories';
+import { buildTask } from '../../../tests/support/fixtures/builtTask';
+import { TODAY } from '../../../tests/support/fixtures/factories';
 import { getConcurrentChange, type ConcurrentChange } from './concurrentChange';
 import type { Task } from './task';
 

@@ -1,5 +1,5 @@
-import { createTask, TODAY } from '../../../tests/support/factories';
-import { createCalendarRule } from '../../../tests/support/repeatRules';
+import { createTask, TODAY } from '../../../tests/support/fixtures/factories';
+import { createCalendarRule } from '../../../tests/support/fixtures/repeatRules';
 import { getPostponeOptions } from './postponement';
 
 const repeat = createCalendarRule(1, 'month');

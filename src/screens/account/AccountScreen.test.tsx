@@ -1,14 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
 import {
+  createPendingSignIn,
+  EMAIL_ACCOUNT,
+} from '../../../tests/support/fakes/fakeAccountServices';
+import { MEMBER_ID } from '../../../tests/support/fixtures/factories';
+import {
   enterCode,
   getHeading,
   renderAccount,
   submitAddress,
-} from '../../../tests/support/accountScreen';
-import { MEMBER_ID } from '../../../tests/support/factories';
-import { createPendingSignIn, EMAIL_ACCOUNT } from '../../../tests/support/fakeAccountServices';
-import { getTask, pressByRole } from '../../../tests/support/renderApp';
+} from '../../../tests/support/screens/accountScreen';
+import { getTask, pressByRole } from '../../../tests/support/screens/renderApp';
 import { TAB_ROLE } from '../../components/TabBar';
 
 const WITH_TASK: Parameters<typeof renderAccount>[0] = {

@@ -1,7 +1,11 @@
 import { act } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { getHeading, renderAccount, submitAddress } from '../../../tests/support/accountScreen';
+import {
+  getHeading,
+  renderAccount,
+  submitAddress,
+} from '../../../tests/support/screens/accountScreen';
 
 test('goes back one step for the back button', async () => {
   await renderAccount();

@@ -5,8 +5,8 @@ import {
   getHeading,
   renderAccount,
   submitAddress,
-} from '../../../tests/support/accountScreen';
-import { advanceTime, pressByRole } from '../../../tests/support/renderApp';
+} from '../../../tests/support/screens/accountScreen';
+import { advanceTime, pressByRole } from '../../../tests/support/screens/renderApp';
 import { EMAIL_CODE_RESEND_DELAY_MS } from '../../domain/account/accountEmailCode';
 import { MINUTE_MS, SECOND_MS } from '../../domain/dates/time';
 import { ServerError, type ServerErrorDetails } from '../../domain/serverError';

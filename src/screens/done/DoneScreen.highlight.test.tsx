@@ -2,8 +2,13 @@ import { act, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import type { ListBuilder } from '../../../dev/sampleData/listBuilder';
-import { finishRowAnimations } from '../../../tests/support/listScreen';
-import { advanceTime, getTask, pressByRole, renderApp } from '../../../tests/support/renderApp';
+import { finishRowAnimations } from '../../../tests/support/screens/listScreen';
+import {
+  advanceTime,
+  getTask,
+  pressByRole,
+  renderApp,
+} from '../../../tests/support/screens/renderApp';
 import { HIGHLIGHT_DURATION_MS } from '../../components/RowHighlight';
 import { DAY_MS, HOUR_MS } from '../../domain/dates/time';
 import { APP_URL_PREFIX } from '../../domain/links';

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { ListBuilder } from '../../../dev/sampleData/listBuilder';
-import { PARTNER_ID } from '../../../tests/support/factories';
-import { finishRowAnimations } from '../../../tests/support/listScreen';
-import { getTask, renderTab } from '../../../tests/support/renderApp';
+import { PARTNER_ID } from '../../../tests/support/fixtures/factories';
+import { finishRowAnimations } from '../../../tests/support/screens/listScreen';
+import { getTask, renderTab } from '../../../tests/support/screens/renderApp';
 import { DAY_MS, HOUR_MS } from '../../domain/dates/time';
 
 function addCompletions(builder: ListBuilder) {

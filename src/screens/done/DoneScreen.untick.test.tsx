@@ -1,8 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { ListBuilder } from '../../../dev/sampleData/listBuilder';
-import { finishRowAnimations } from '../../../tests/support/listScreen';
-import { advanceTime, getTask, pressByRole, renderTab } from '../../../tests/support/renderApp';
+import { finishRowAnimations } from '../../../tests/support/screens/listScreen';
+import {
+  advanceTime,
+  getTask,
+  pressByRole,
+  renderTab,
+} from '../../../tests/support/screens/renderApp';
 import { DAY_MS, HOUR_MS } from '../../domain/dates/time';
 import { DOUBLE_TAP_INTERVAL_MS } from './useDoubleTapGuard';
 

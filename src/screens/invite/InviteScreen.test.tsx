@@ -1,9 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { LIST_ID, MEMBER_ID, NOW_MS, PARTNER_ID } from '../../../tests/support/factories';
-import { createRefusal, OWN_CODE } from '../../../tests/support/fakeMembershipApi';
-import { renderInviteScreen, renderMembershipApp } from '../../../tests/support/inviteScreen';
-import { advanceTime, pressByRole, pressTab } from '../../../tests/support/renderApp';
+import { createRefusal, OWN_CODE } from '../../../tests/support/fakes/fakeMembershipApi';
+import { LIST_ID, MEMBER_ID, NOW_MS, PARTNER_ID } from '../../../tests/support/fixtures/factories';
+import {
+  renderInviteScreen,
+  renderMembershipApp,
+} from '../../../tests/support/screens/inviteScreen';
+import { advanceTime, pressByRole, pressTab } from '../../../tests/support/screens/renderApp';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../domain/dates/time';
 import { DEFAULT_DISPLAY_NAME } from '../../domain/members/member';
 import { COPIED_DURATION_MS } from './ShareButtons';

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createRefusal, INVITER_CODE } from '../../../tests/support/fakeMembershipApi';
+import { createRefusal, INVITER_CODE } from '../../../tests/support/fakes/fakeMembershipApi';
 import {
   renderInviteScreen,
   renderMembershipApp,
   submitCode,
-} from '../../../tests/support/inviteScreen';
-import { pressByRole } from '../../../tests/support/renderApp';
+} from '../../../tests/support/screens/inviteScreen';
+import { pressByRole } from '../../../tests/support/screens/renderApp';
 import { formatInviteMessage } from '../../domain/members/inviteCode';
 import type { ServerErrorCode } from '../../domain/serverError';
 

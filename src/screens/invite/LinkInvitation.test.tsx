@@ -2,14 +2,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 
-import { MEMBER_ID } from '../../../tests/support/factories';
 import {
   createRefusal,
   INVITER_CODE,
   INVITER_LIST_ID,
-} from '../../../tests/support/fakeMembershipApi';
-import { renderInviteScreen, renderMembershipApp } from '../../../tests/support/inviteScreen';
-import { advanceTime, pressByRole } from '../../../tests/support/renderApp';
+} from '../../../tests/support/fakes/fakeMembershipApi';
+import { MEMBER_ID } from '../../../tests/support/fixtures/factories';
+import {
+  renderInviteScreen,
+  renderMembershipApp,
+} from '../../../tests/support/screens/inviteScreen';
+import { advanceTime, pressByRole } from '../../../tests/support/screens/renderApp';
 import { DEFAULT_DISPLAY_NAME } from '../../domain/members/member';
 
 jest.mock('expo-linking', () => ({

@@ -8,8 +8,13 @@ import {
   runRowAction,
   submitDraft,
   typeDraft,
-} from '../../../tests/support/listScreen';
-import { advanceTime, getTask, pressByRole, renderApp } from '../../../tests/support/renderApp';
+} from '../../../tests/support/screens/listScreen';
+import {
+  advanceTime,
+  getTask,
+  pressByRole,
+  renderApp,
+} from '../../../tests/support/screens/renderApp';
 import { DAY_MS, SECOND_MS } from '../../domain/dates/time';
 import { ServerError } from '../../domain/serverError';
 

@@ -5,8 +5,8 @@ import {
   finishRowAnimations,
   queryRow,
   typeDraft,
-} from '../../../tests/support/listScreen';
-import { advanceTime, getTask, renderApp } from '../../../tests/support/renderApp';
+} from '../../../tests/support/screens/listScreen';
+import { advanceTime, getTask, renderApp } from '../../../tests/support/screens/renderApp';
 import { HOLD_TIMEOUT_MS } from '../shared/useDisplayedItems';
 
 describe.each([

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressByRole, renderApp } from '../../../tests/support/renderApp';
+import { pressByRole, renderApp } from '../../../tests/support/screens/renderApp';
 import type { PermissionState } from '../../services/notifications';
 
 const ACCEPT_LABEL = 'Turn on notifications';

@@ -8,7 +8,7 @@ import {
   pressByRole,
   pressTab,
   renderApp,
-} from '../../../tests/support/renderApp';
+} from '../../../tests/support/screens/renderApp';
 import { DAY_MS, SECOND_MS } from '../../domain/dates/time';
 import * as descriptions from '../shared/describeTask';
 

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { pressByRole, renderTab } from '../../../tests/support/renderApp';
+import { pressByRole, renderTab } from '../../../tests/support/screens/renderApp';
 
 function getSelectedLabels() {
   return screen

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressByRole, renderTab } from '../../../tests/support/renderApp';
+import { advanceTime, pressByRole, renderTab } from '../../../tests/support/screens/renderApp';
 
 function getNameField() {
   return screen.getByLabelText('Your name');

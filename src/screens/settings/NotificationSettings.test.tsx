@@ -1,7 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { MEMBER_ID } from '../../../tests/support/factories';
-import { advanceTime, pressByRole, pressTab, renderApp } from '../../../tests/support/renderApp';
+import { MEMBER_ID } from '../../../tests/support/fixtures/factories';
+import {
+  advanceTime,
+  pressByRole,
+  pressTab,
+  renderApp,
+} from '../../../tests/support/screens/renderApp';
 import type { PermissionState } from '../../services/notifications';
 import { getProfile } from '../../store/session';
 import { createClient } from '../../sync/client';

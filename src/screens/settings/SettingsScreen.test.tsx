@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { MEMBER_ID } from '../../../tests/support/factories';
-import { advanceTime, pressByRole, renderTab } from '../../../tests/support/renderApp';
+import { MEMBER_ID } from '../../../tests/support/fixtures/factories';
+import { advanceTime, pressByRole, renderTab } from '../../../tests/support/screens/renderApp';
 import type { SignInMethod } from '../../domain/account/account';
 import { AccountScreen } from '../account/AccountScreen';
 import { InviteScreen } from '../invite/InviteScreen';

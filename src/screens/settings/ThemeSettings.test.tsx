@@ -4,7 +4,12 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 
 import { App, createAppDependencies } from '../../../App';
-import { advanceTime, pressByRole, pressTab, renderTab } from '../../../tests/support/renderApp';
+import {
+  advanceTime,
+  pressByRole,
+  pressTab,
+  renderTab,
+} from '../../../tests/support/screens/renderApp';
 import { THEMES } from '../../theme/palettes';
 
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));

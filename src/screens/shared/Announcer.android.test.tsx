@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { addOneTaskPerSection, runRowAction } from '../../../tests/support/listScreen';
-import { renderApp } from '../../../tests/support/renderApp';
+import { addOneTaskPerSection, runRowAction } from '../../../tests/support/screens/listScreen';
+import { renderApp } from '../../../tests/support/screens/renderApp';
 
 test('writes an announcement into the live region that TalkBack watches', async () => {
   await renderApp({ isScreenReaderEnabled: true, buildList: addOneTaskPerSection });

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 
-import { addOneTaskPerSection, runRowAction } from '../../../tests/support/listScreen';
-import { renderApp } from '../../../tests/support/renderApp';
+import { addOneTaskPerSection, runRowAction } from '../../../tests/support/screens/listScreen';
+import { renderApp } from '../../../tests/support/screens/renderApp';
 
 test('queues an announcement behind what VoiceOver is saying', async () => {
   await renderApp({ isScreenReaderEnabled: true, buildList: addOneTaskPerSection });

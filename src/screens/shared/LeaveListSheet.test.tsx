@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { PARTNER_ID } from '../../../tests/support/factories';
-import { renderMembershipApp } from '../../../tests/support/inviteScreen';
-import { advanceTime, pressByRole, pressTab } from '../../../tests/support/renderApp';
+import { PARTNER_ID } from '../../../tests/support/fixtures/factories';
+import { renderMembershipApp } from '../../../tests/support/screens/inviteScreen';
+import { advanceTime, pressByRole, pressTab } from '../../../tests/support/screens/renderApp';
 
 const SHEET_HEADING = { name: 'Leave this list?' };
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressByRole } from '../../../tests/support/renderApp';
-import { isEditorOpen, renderEditor, typeInto } from '../../../tests/support/taskEditor';
+import { advanceTime, pressByRole } from '../../../tests/support/screens/renderApp';
+import { isEditorOpen, renderEditor, typeInto } from '../../../tests/support/screens/taskEditor';
 
 test('completes a one-off task', async () => {
   const { getStoredTask } = await renderEditor('Buy milk');

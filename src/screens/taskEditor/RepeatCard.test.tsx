@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressByRole } from '../../../tests/support/renderApp';
 import {
   createAfterDoneRule,
   createCalendarRule,
   createMonthDayRule,
   createWeekdayRule,
-} from '../../../tests/support/repeatRules';
-import { renderEditor, typeInto } from '../../../tests/support/taskEditor';
+} from '../../../tests/support/fixtures/repeatRules';
+import { pressByRole } from '../../../tests/support/screens/renderApp';
+import { renderEditor, typeInto } from '../../../tests/support/screens/taskEditor';
 import { getRepeatRule } from '../../domain/tasks/task';
 
 test('lists the weekdays from Monday', async () => {

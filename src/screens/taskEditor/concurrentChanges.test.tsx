@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { PARTNER_ID } from '../../../tests/support/factories';
-import { advanceTime, pressByRole } from '../../../tests/support/renderApp';
-import { isEditorOpen, renderEditor, typeInto } from '../../../tests/support/taskEditor';
+import { PARTNER_ID } from '../../../tests/support/fixtures/factories';
+import { advanceTime, pressByRole } from '../../../tests/support/screens/renderApp';
+import { isEditorOpen, renderEditor, typeInto } from '../../../tests/support/screens/taskEditor';
 import { DAY_MS } from '../../domain/dates/time';
 import type { Task } from '../../domain/tasks/task';
 import type { TaskCommands } from '../../store/taskCommands';

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressByRole } from '../../../tests/support/renderApp';
-import { createWeekdayRule } from '../../../tests/support/repeatRules';
-import { isEditorOpen, renderEditor, typeInto } from '../../../tests/support/taskEditor';
+import { createWeekdayRule } from '../../../tests/support/fixtures/repeatRules';
+import { pressByRole } from '../../../tests/support/screens/renderApp';
+import { isEditorOpen, renderEditor, typeInto } from '../../../tests/support/screens/taskEditor';
 import { DAY_MS } from '../../domain/dates/time';
 
 describe('Save', () => {

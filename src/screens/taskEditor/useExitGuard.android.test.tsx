@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { renderEditor, typeInto } from '../../../tests/support/taskEditor';
+import { renderEditor, typeInto } from '../../../tests/support/screens/taskEditor';
 
 test('asks before the back button discards changes', async () => {
   await renderEditor('Buy milk');

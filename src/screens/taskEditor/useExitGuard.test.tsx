@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressByRole } from '../../../tests/support/renderApp';
-import { isEditorOpen, renderEditor, typeInto } from '../../../tests/support/taskEditor';
+import { pressByRole } from '../../../tests/support/screens/renderApp';
+import { isEditorOpen, renderEditor, typeInto } from '../../../tests/support/screens/taskEditor';
 import { TAB_ROLE } from '../../components/TabBar';
 
 async function closeWithTitle(title: string) {

@@ -2,14 +2,17 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import {
+  createWidgetDevice,
+  startHeadlessProcess,
+} from '../../../tests/support/devices/widgetDevice';
+import {
   addWidget,
   getDrawnTitles,
   getWidgetInfo,
   mockNativeModule,
   registerComponent,
   WIDGET_ID,
-} from '../../../tests/support/fakeLauncher';
-import { createWidgetDevice, startHeadlessProcess } from '../../../tests/support/widgetDevice';
+} from '../../../tests/support/fakes/fakeLauncher';
 
 const { finishWidgetConfiguration } = mockNativeModule;
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');

@@ -3,7 +3,7 @@ import { AndroidImportance, setNotificationChannelAsync } from 'expo-notificatio
 import { createChannels } from './notificationChannels';
 
 jest.mock('expo-notifications', () =>
-  jest.requireActual('../../../tests/support/expoNotificationsMock'),
+  jest.requireActual('../../../tests/support/jest/expoNotificationsMock'),
 );
 
 beforeAll(createChannels);

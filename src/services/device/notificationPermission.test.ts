@@ -4,7 +4,7 @@ import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications
 import { getPermission, requestPermission } from './notificationPermission';
 
 jest.mock('expo-notifications', () =>
-  jest.requireActual('../../../tests/support/expoNotificationsMock'),
+  jest.requireActual('../../../tests/support/jest/expoNotificationsMock'),
 );
 
 beforeEach(() => AsyncStorage.clear());

@@ -5,7 +5,7 @@ import { Linking, Platform } from 'react-native';
 import { createPushService } from './push';
 
 jest.mock('expo-notifications', () =>
-  jest.requireActual('../../../tests/support/expoNotificationsMock'),
+  jest.requireActual('../../../tests/support/jest/expoNotificationsMock'),
 );
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 

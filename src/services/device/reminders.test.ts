@@ -5,7 +5,7 @@ import { REMINDER_TEXT } from '../../domain/notifications/reminder';
 import { deviceReminders } from './reminders';
 
 jest.mock('expo-notifications', () =>
-  jest.requireActual('../../../tests/support/expoNotificationsMock'),
+  jest.requireActual('../../../tests/support/jest/expoNotificationsMock'),
 );
 
 const system = jest.mocked(Notifications);

@@ -1,5 +1,5 @@
-import { createFakeDevice } from '../../../tests/support/fakeDevice';
-import { createFakeServer } from '../../../tests/support/fakeServer';
+import { createFakeDevice } from '../../../tests/support/fakes/fakeDevice';
+import { createFakeServer } from '../../../tests/support/fakes/fakeServer';
 import { createClient } from '../../sync/client';
 // Installed apps hold data in this format. If a test here fails, add a migration: never edit it.
 import fixture from './formatVersion1.fixture.json';

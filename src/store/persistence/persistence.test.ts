@@ -1,6 +1,13 @@
-import { createTaskFields } from '../../../tests/support/factories';
-import { launchWithStoredTasks, readStoredQueue } from '../../../tests/support/storedDevice';
-import { advanceClock, launchPair, type SyncDevice } from '../../../tests/support/syncDevice';
+import {
+  launchWithStoredTasks,
+  readStoredQueue,
+} from '../../../tests/support/devices/storedDevice';
+import {
+  advanceClock,
+  launchPair,
+  type SyncDevice,
+} from '../../../tests/support/devices/syncDevice';
+import { createTaskFields } from '../../../tests/support/fixtures/factories';
 import { MINUTE_MS } from '../../domain/dates/time';
 import { clearSession, clearSessionKeepingTasks } from '../sessionTransitions';
 import { QUEUE_KEY } from './queueStorage';

@@ -1,5 +1,8 @@
-import { launchWithStoredTasks, readStoredQueue } from '../../../tests/support/storedDevice';
-import { launchPair } from '../../../tests/support/syncDevice';
+import {
+  launchWithStoredTasks,
+  readStoredQueue,
+} from '../../../tests/support/devices/storedDevice';
+import { launchPair } from '../../../tests/support/devices/syncDevice';
 import { DEFAULT_PREFERENCES } from '../../domain/preferences';
 import { PREFERENCES_KEY } from './persistence';
 import { QUEUE_KEY } from './queueStorage';

@@ -1,5 +1,5 @@
-import { OUTAGES, RECONNECT_ORDERS, startConflict } from '../../../tests/support/conflict';
-import { advanceClock } from '../../../tests/support/syncDevice';
+import { OUTAGES, RECONNECT_ORDERS, startConflict } from '../../../tests/support/devices/conflict';
+import { advanceClock } from '../../../tests/support/devices/syncDevice';
 
 describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (scenario) => {
   test('keeps the earlier of two completions', async () => {

@@ -1,4 +1,4 @@
-import { advanceClock, launchPair } from '../../../tests/support/syncDevice';
+import { advanceClock, launchPair } from '../../../tests/support/devices/syncDevice';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../domain/dates/time';
 import { getRecordKey } from '../../store/persistence/cacheStorage';
 import { COMMIT_TIMEOUT_MS } from '../engine/queueWorker';

@@ -1,6 +1,6 @@
-import { RECONNECT_ORDERS, startConflict } from '../../../tests/support/conflict';
-import { createCalendarRule } from '../../../tests/support/repeatRules';
-import { advanceClock } from '../../../tests/support/syncDevice';
+import { RECONNECT_ORDERS, startConflict } from '../../../tests/support/devices/conflict';
+import { advanceClock } from '../../../tests/support/devices/syncDevice';
+import { createCalendarRule } from '../../../tests/support/fixtures/repeatRules';
 
 describe.each(RECONNECT_ORDERS)('after $outage, with $firstName back first', (scenario) => {
   test('keeps the tasks that both add', async () => {

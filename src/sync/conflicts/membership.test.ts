@@ -1,7 +1,7 @@
-import { OUTAGES, startConflict } from '../../../tests/support/conflict';
-import { createTask, LIST_ID, NOW_MS } from '../../../tests/support/factories';
-import { createFakeServer } from '../../../tests/support/fakeServer';
-import { advanceClock, createSyncDevice } from '../../../tests/support/syncDevice';
+import { OUTAGES, startConflict } from '../../../tests/support/devices/conflict';
+import { advanceClock, createSyncDevice } from '../../../tests/support/devices/syncDevice';
+import { createFakeServer } from '../../../tests/support/fakes/fakeServer';
+import { createTask, LIST_ID, NOW_MS } from '../../../tests/support/fixtures/factories';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../domain/dates/time';
 import { joinList } from '../flows/membershipFlows';
 

@@ -1,6 +1,6 @@
-import { OUTAGES, RECONNECT_ORDERS, startConflict } from '../../../tests/support/conflict';
-import { createAfterDoneRule, WEEKLY_RULE } from '../../../tests/support/repeatRules';
-import { advanceClock } from '../../../tests/support/syncDevice';
+import { OUTAGES, RECONNECT_ORDERS, startConflict } from '../../../tests/support/devices/conflict';
+import { advanceClock } from '../../../tests/support/devices/syncDevice';
+import { createAfterDoneRule, WEEKLY_RULE } from '../../../tests/support/fixtures/repeatRules';
 import { DAY_MS } from '../../domain/dates/time';
 
 /** Due on 13, 20 and 27 January. */

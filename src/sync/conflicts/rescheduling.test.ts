@@ -1,5 +1,5 @@
-import { RECONNECT_ORDERS, startConflict } from '../../../tests/support/conflict';
-import { WEEKLY_RULE } from '../../../tests/support/repeatRules';
+import { RECONNECT_ORDERS, startConflict } from '../../../tests/support/devices/conflict';
+import { WEEKLY_RULE } from '../../../tests/support/fixtures/repeatRules';
 
 /** Due on 13, 20 and 27 January. */
 const WEEKLY_FIELDS = { repeat: WEEKLY_RULE };

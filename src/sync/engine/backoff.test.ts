@@ -1,4 +1,4 @@
-import { advanceClock } from '../../../tests/support/syncDevice';
+import { advanceClock } from '../../../tests/support/devices/syncDevice';
 import { SECOND_MS } from '../../domain/dates/time';
 import { createBackoff, getRetryDelayMs } from './backoff';
 

@@ -1,5 +1,5 @@
-import { LIST_ID, NOW_MS } from '../../../tests/support/factories';
-import { advanceClock, launchPair } from '../../../tests/support/syncDevice';
+import { advanceClock, launchPair } from '../../../tests/support/devices/syncDevice';
+import { LIST_ID, NOW_MS } from '../../../tests/support/fixtures/factories';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/dates/time';
 import { ServerError } from '../../domain/serverError';
 import { selectIsOffline } from '../../store/syncSelectors';

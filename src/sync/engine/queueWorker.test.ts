@@ -1,5 +1,9 @@
-import { createTaskFields, NOW_MS } from '../../../tests/support/factories';
-import { advanceClock, launchPair, type SyncDevice } from '../../../tests/support/syncDevice';
+import {
+  advanceClock,
+  launchPair,
+  type SyncDevice,
+} from '../../../tests/support/devices/syncDevice';
+import { createTaskFields, NOW_MS } from '../../../tests/support/fixtures/factories';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/dates/time';
 import { ServerError } from '../../domain/serverError';
 import { selectFailingTaskIds, selectIsOffline } from '../../store/syncSelectors';

@@ -1,5 +1,9 @@
-import { createFakeServer } from '../../../tests/support/fakeServer';
-import { advanceClock, createSyncDevice, launchPair } from '../../../tests/support/syncDevice';
+import {
+  advanceClock,
+  createSyncDevice,
+  launchPair,
+} from '../../../tests/support/devices/syncDevice';
+import { createFakeServer } from '../../../tests/support/fakes/fakeServer';
 import { MINUTE_MS, SECOND_MS } from '../../domain/dates/time';
 import { selectHasLostCredentials } from '../../store/syncSelectors';
 import { selectTaskSections } from '../../store/taskSelectors';

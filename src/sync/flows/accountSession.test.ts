@@ -2,9 +2,12 @@ import {
   DEVICE_MEMBER_ID,
   SAVED_MEMBER_ID,
   startAccountDevice,
-} from '../../../tests/support/accountDevice';
-import { createPendingSignIn, EMAIL_ACCOUNT } from '../../../tests/support/fakeAccountServices';
-import { getOpenTitles } from '../../../tests/support/openTitles';
+} from '../../../tests/support/devices/accountDevice';
+import { getOpenTitles } from '../../../tests/support/devices/openTitles';
+import {
+  createPendingSignIn,
+  EMAIL_ACCOUNT,
+} from '../../../tests/support/fakes/fakeAccountServices';
 import {
   continueOnNewList,
   deleteAccount,

@@ -3,8 +3,8 @@ import {
   expectPrompt,
   SAVED_MEMBER_ID,
   startAccountDevice,
-} from '../../../tests/support/accountDevice';
-import { getOpenTitles } from '../../../tests/support/openTitles';
+} from '../../../tests/support/devices/accountDevice';
+import { getOpenTitles } from '../../../tests/support/devices/openTitles';
 import { ServerError } from '../../domain/serverError';
 import { continueWithProvider, requestEmailCode, submitEmailCode } from './accountSignIn';
 

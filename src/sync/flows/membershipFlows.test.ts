@@ -1,13 +1,13 @@
-import { LIST_ID, MEMBER_ID } from '../../../tests/support/factories';
+import { advanceClock, createSyncDevice } from '../../../tests/support/devices/syncDevice';
 import {
   createRefusal,
   INVITER_CODE,
   INVITER_LIST_ID,
   mockMembershipApi,
   NEW_SOLO_LIST_ID,
-} from '../../../tests/support/fakeMembershipApi';
-import { createFakeServer } from '../../../tests/support/fakeServer';
-import { advanceClock, createSyncDevice } from '../../../tests/support/syncDevice';
+} from '../../../tests/support/fakes/fakeMembershipApi';
+import { createFakeServer } from '../../../tests/support/fakes/fakeServer';
+import { LIST_ID, MEMBER_ID } from '../../../tests/support/fixtures/factories';
 import { getServerErrorCode } from '../../domain/serverError';
 import { fetchInvite, joinList, leaveList, PUSH_TIMEOUT_MS, requestJoin } from './membershipFlows';
 

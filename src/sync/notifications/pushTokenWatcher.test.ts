@@ -1,5 +1,5 @@
-import { createTaskFields } from '../../../tests/support/factories';
-import { createNotificationDevice } from '../../../tests/support/notificationDevice';
+import { createNotificationDevice } from '../../../tests/support/devices/notificationDevice';
+import { createTaskFields } from '../../../tests/support/fixtures/factories';
 import { clearSession } from '../../store/sessionTransitions';
 import { watchPushToken } from './pushTokenWatcher';
 

@@ -1,6 +1,6 @@
-import { createTaskFields } from '../../../tests/support/factories';
-import { createNotificationDevice } from '../../../tests/support/notificationDevice';
-import { createWeekdayRule } from '../../../tests/support/repeatRules';
+import { createNotificationDevice } from '../../../tests/support/devices/notificationDevice';
+import { createTaskFields } from '../../../tests/support/fixtures/factories';
+import { createWeekdayRule } from '../../../tests/support/fixtures/repeatRules';
 import { DEFAULT_PROFILE } from '../../domain/members/member';
 import { RESCHEDULE_DELAY_MS } from './reminderWorker';
 

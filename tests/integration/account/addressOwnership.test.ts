@@ -4,8 +4,8 @@ import { connectAdmin } from '../../../dev/adminConnection';
 import { findAddressOwnerId } from '../../../functions/src/account/accountAddresses';
 import type { EmailVerification } from '../../../src/domain/account/accountRequests';
 import { MINUTE_MS } from '../../../src/domain/dates/time';
-import { createAddress, getWrongCode } from '../../support/accountEmail';
-import { createCodeCaller, expectRefusal } from '../../support/accountFunctions';
+import { createAddress, getWrongCode } from '../../support/emulator/accountEmail';
+import { createCodeCaller, expectRefusal } from '../../support/emulator/accountFunctions';
 
 const { app, auth } = connectAdmin();
 const clock = { nowMs: Date.now() };

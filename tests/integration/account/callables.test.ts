@@ -5,11 +5,11 @@ import { createFakeCredential } from '../../../dev/testLogins';
 import { findAddressOwnerId } from '../../../functions/src/account/accountAddresses';
 import { findAuthUser } from '../../../functions/src/authUsers';
 import { deleteAccount } from '../../../src/sync/flows/accountSession';
-import { createAddress, fetchEmailCode } from '../../support/accountEmail';
-import { expectRefusal } from '../../support/accountFunctions';
-import { createAccountClient, startAccountClient } from '../../support/emulatorAccount';
-import { installClient, startPairedClients } from '../../support/emulatorClient';
-import { fetchLatestMessage } from '../../support/mailbox';
+import { createAddress, fetchEmailCode } from '../../support/emulator/accountEmail';
+import { expectRefusal } from '../../support/emulator/accountFunctions';
+import { createAccountClient, startAccountClient } from '../../support/emulator/emulatorAccount';
+import { installClient, startPairedClients } from '../../support/emulator/emulatorClient';
+import { fetchLatestMessage } from '../../support/emulator/mailbox';
 
 const { app, auth, firestore } = connectAdmin();
 let email: string;

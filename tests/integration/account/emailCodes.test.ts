@@ -3,8 +3,8 @@ import { deleteApp } from 'firebase-admin/app';
 import { connectAdmin } from '../../../dev/adminConnection';
 import { getEmailCodeReference } from '../../../functions/src/account/emailCodes';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/dates/time';
-import { createAddress, getWrongCode } from '../../support/accountEmail';
-import { createCodeCaller, expectRefusal } from '../../support/accountFunctions';
+import { createAddress, getWrongCode } from '../../support/emulator/accountEmail';
+import { createCodeCaller, expectRefusal } from '../../support/emulator/accountFunctions';
 
 const { app, firestore } = connectAdmin();
 const clock = { nowMs: 0 };

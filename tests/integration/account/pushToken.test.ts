@@ -4,8 +4,8 @@ import { deleteApp } from 'firebase-admin/app';
 
 import { connectAdmin } from '../../../dev/adminConnection';
 import { signOut } from '../../../src/sync/flows/accountSession';
-import { createAddress } from '../../support/accountEmail';
-import { startAccountClient } from '../../support/emulatorAccount';
+import { createAddress } from '../../support/emulator/accountEmail';
+import { startAccountClient } from '../../support/emulator/emulatorAccount';
 
 const { app, firestore } = connectAdmin();
 

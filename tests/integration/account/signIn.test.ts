@@ -8,11 +8,11 @@ import type { SignInMethod } from '../../../src/domain/account/account';
 import { DEFAULT_PROFILE } from '../../../src/domain/members/member';
 import { selectHasLostCredentials } from '../../../src/store/syncSelectors';
 import { deleteAccount } from '../../../src/sync/flows/accountSession';
-import { expectPrompt } from '../../support/accountDevice';
-import { createAddress } from '../../support/accountEmail';
-import { createAccountClient, startAccountClient } from '../../support/emulatorAccount';
-import { startPairedClients } from '../../support/emulatorClient';
-import { getOpenTitles } from '../../support/openTitles';
+import { expectPrompt } from '../../support/devices/accountDevice';
+import { getOpenTitles } from '../../support/devices/openTitles';
+import { createAddress } from '../../support/emulator/accountEmail';
+import { createAccountClient, startAccountClient } from '../../support/emulator/emulatorAccount';
+import { startPairedClients } from '../../support/emulator/emulatorClient';
 
 const PROFILE = { displayName: 'Maya', notify: { ...DEFAULT_PROFILE.notify, completed: false } };
 

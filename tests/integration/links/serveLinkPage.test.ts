@@ -1,5 +1,5 @@
 import { getLinkOrigin, LOOPBACK_HOST } from '../../../dev/endpoints';
-import { startClient } from '../../support/emulatorClient';
+import { startClient } from '../../support/emulator/emulatorClient';
 
 function fetchPath(path) {
   return fetch(`${getLinkOrigin(LOOPBACK_HOST)}${path}`);

@@ -2,10 +2,10 @@ import { collection, doc, getDocFromServer, getDocsFromServer } from 'firebase/f
 
 import { selectDoneEntries } from '../../../src/store/doneSelectors';
 import { fetchInvite, joinList, leaveList } from '../../../src/sync/flows/membershipFlows';
-import { startClient, startPairedClients } from '../../support/emulatorClient';
-import { createOperation } from '../../support/factories';
-import { matchErrorCode, readListContent } from '../../support/membershipServer';
-import { getOpenTitles } from '../../support/openTitles';
+import { getOpenTitles } from '../../support/devices/openTitles';
+import { startClient, startPairedClients } from '../../support/emulator/emulatorClient';
+import { matchErrorCode, readListContent } from '../../support/emulator/membershipServer';
+import { createOperation } from '../../support/fixtures/factories';
 
 // The app's flows against the emulated callable functions and the security rules.
 

@@ -8,7 +8,7 @@ import {
   firestore,
   matchErrorCode,
   readListContent,
-} from '../../support/membershipServer';
+} from '../../support/emulator/membershipServer';
 
 const dependencies = { auth, firestore, getNowMs: Date.now };
 

@@ -4,7 +4,7 @@ import {
   createPair,
   createServerMember,
   matchErrorCode,
-} from '../../support/membershipServer';
+} from '../../support/emulator/membershipServer';
 
 describe('createInvite', () => {
   test('returns six characters without O, I, 0 or 1', async () => {

@@ -5,7 +5,7 @@ import {
   createServerMember,
   matchErrorCode,
   readListContent,
-} from '../../support/membershipServer';
+} from '../../support/emulator/membershipServer';
 
 test('adds the joiner to the inviter’s list', async () => {
   const { maya, sam, code } = await createOpenInvite();

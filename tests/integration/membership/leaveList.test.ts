@@ -7,7 +7,7 @@ import {
   matchErrorCode,
   readListContent,
   type ServerMember,
-} from '../../support/membershipServer';
+} from '../../support/emulator/membershipServer';
 
 const WITH_COPY = { shouldCopyTasks: true };
 

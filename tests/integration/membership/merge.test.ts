@@ -11,7 +11,7 @@ import {
   firestore,
   matchErrorCode,
   type ServerMember,
-} from '../../support/membershipServer';
+} from '../../support/emulator/membershipServer';
 
 function addTasks(builder: ListBuilder, taskCount: number) {
   for (let index = 0; index < taskCount; index++) builder.addTask(`Task ${index}`);

@@ -9,7 +9,7 @@ import {
   firestore,
   matchErrorCode,
   type ServerMember,
-} from '../../support/membershipServer';
+} from '../../support/emulator/membershipServer';
 
 const RATE_LIMITED = matchErrorCode('rateLimited');
 const UNKNOWN_CODE = 'ZZZZZZ';

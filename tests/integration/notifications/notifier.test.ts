@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createNotifier } from '../../../functions/src/notifications/notifier';
 import type { Member } from '../../../src/domain/members/member';
-import { PUSH_CONTENT } from '../../support/pushContent';
+import { PUSH_CONTENT } from '../../support/fixtures/pushContent';
 import { createSharedList, firestore } from './sharedList';
 
 async function createRecipient(fields: Partial<Member> = {}) {

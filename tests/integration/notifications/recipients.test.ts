@@ -1,6 +1,6 @@
 import { DEFAULT_PROFILE } from '../../../src/domain/members/member';
-import { TASK_ID, TODAY } from '../../support/factories';
-import { createCalendarRule } from '../../support/repeatRules';
+import { TASK_ID, TODAY } from '../../support/fixtures/factories';
+import { createCalendarRule } from '../../support/fixtures/repeatRules';
 import { createEvent, createSharedList } from './sharedList';
 
 const KINDS = ['added', 'assigned', 'completed'];

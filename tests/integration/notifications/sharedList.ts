@@ -10,8 +10,8 @@ import type { AssigneeRole } from '../../../src/domain/members/assignee';
 import type { Member } from '../../../src/domain/members/member';
 import type { ChangeEvent } from '../../../src/domain/tasks/changeEvent';
 import type { Operation, TaskFields } from '../../../src/domain/tasks/operation';
-import { TASK_ID, TODAY } from '../../support/factories';
-import { createFakeServer } from '../../support/fakeServer';
+import { createFakeServer } from '../../support/fakes/fakeServer';
+import { TASK_ID, TODAY } from '../../support/fixtures/factories';
 
 export const { firestore } = connectAdmin();
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { startPairedClients } from '../../support/emulatorClient';
-import { queryPushRecords, readPushRecords } from '../../support/pushRecords';
+import { startPairedClients } from '../../support/emulator/emulatorClient';
+import { queryPushRecords, readPushRecords } from '../../support/emulator/pushRecords';
 import { firestore } from './sharedList';
 
 async function pairWithSubscription({ hasWidget = false } = {}) {

@@ -1,5 +1,5 @@
-import { startClient } from '../../support/emulatorClient';
-import { pairDevices, type EmulatorDevice } from '../../support/emulatorDevice';
+import { startClient } from '../../support/emulator/emulatorClient';
+import { pairDevices, type EmulatorDevice } from '../../support/emulator/emulatorDevice';
 import { getTaskReference, readEvents } from './serverState';
 
 let maya: EmulatorDevice;

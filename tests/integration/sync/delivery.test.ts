@@ -1,7 +1,7 @@
 import { MAX_TITLE_LENGTH } from '../../../src/domain/limits';
 import { selectDoneEntries } from '../../../src/store/doneSelectors';
-import { startPairedClients } from '../../support/emulatorClient';
-import type { EmulatorDevice } from '../../support/emulatorDevice';
+import { startPairedClients } from '../../support/emulator/emulatorClient';
+import type { EmulatorDevice } from '../../support/emulator/emulatorDevice';
 
 let maya: EmulatorDevice;
 let sam: EmulatorDevice;

@@ -1,7 +1,7 @@
 import { ServerError } from '../../../src/domain/serverError';
 import { selectIsOffline } from '../../../src/store/syncSelectors';
-import { startClient, startPairedClients } from '../../support/emulatorClient';
-import type { EmulatorDevice } from '../../support/emulatorDevice';
+import { startClient, startPairedClients } from '../../support/emulator/emulatorClient';
+import type { EmulatorDevice } from '../../support/emulator/emulatorDevice';
 import { readEvents } from './serverState';
 
 /** Runs `enqueueOperation`. Its commit succeeds, and `device` goes offline before the response. */

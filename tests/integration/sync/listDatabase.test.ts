@@ -1,6 +1,6 @@
 import { MAX_TITLE_LENGTH } from '../../../src/domain/limits';
-import { startClient, startPairedClients } from '../../support/emulatorClient';
-import { createOperation, createTaskFields } from '../../support/factories';
+import { startClient, startPairedClients } from '../../support/emulator/emulatorClient';
+import { createOperation, createTaskFields } from '../../support/fixtures/factories';
 
 test('rejects a commit that the rules deny as invalidRequest', async () => {
   const maya = await startClient();

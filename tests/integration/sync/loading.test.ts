@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../../src/domain/dates/time';
 import { selectDoneEntries } from '../../../src/store/doneSelectors';
 import { selectIsOffline } from '../../../src/store/syncSelectors';
-import { startClient } from '../../support/emulatorClient';
-import { pairDevices, type EmulatorDevice } from '../../support/emulatorDevice';
+import { startClient } from '../../support/emulator/emulatorClient';
+import { pairDevices, type EmulatorDevice } from '../../support/emulator/emulatorDevice';
 import { getTaskReference, writeHistory } from './serverState';
 
 let maya: EmulatorDevice;

@@ -1,5 +1,9 @@
 import { selectIsOffline } from '../../../src/store/syncSelectors';
-import { installClient, startClient, startPairedClients } from '../../support/emulatorClient';
+import {
+  installClient,
+  startClient,
+  startPairedClients,
+} from '../../support/emulator/emulatorClient';
 import { getTaskReference, readEvents } from './serverState';
 
 describe('in airplane mode', () => {

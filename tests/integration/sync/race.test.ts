@@ -1,8 +1,8 @@
 import { selectDoneEntries } from '../../../src/store/doneSelectors';
 import type { ListState } from '../../../src/store/listState';
 import { selectIsOffline } from '../../../src/store/syncSelectors';
-import { startPairedClients } from '../../support/emulatorClient';
-import type { EmulatorDevice } from '../../support/emulatorDevice';
+import { startPairedClients } from '../../support/emulator/emulatorClient';
+import type { EmulatorDevice } from '../../support/emulator/emulatorDevice';
 import { readEvents } from './serverState';
 
 const ROUND_COUNT = 50;

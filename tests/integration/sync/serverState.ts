@@ -2,7 +2,7 @@ import { connectAdmin } from '../../../dev/adminConnection';
 import { createListBuilder, type ListBuilder } from '../../../dev/sampleData/listBuilder';
 import { writeRecords } from '../../../dev/sampleData/serverRecords';
 import { eventDocumentSchema } from '../../../src/domain/documents';
-import type { EmulatorDevice } from '../../support/emulatorDevice';
+import type { EmulatorDevice } from '../../support/emulator/emulatorDevice';
 
 // Reads and writes the list of a device through the Admin SDK, as the functions would.
 

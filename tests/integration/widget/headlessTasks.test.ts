@@ -4,8 +4,8 @@ import { DAY_MS } from '../../../src/domain/dates/time';
 import { createClient } from '../../../src/sync/client';
 import { createWidgetController } from '../../../src/widget/widgetController';
 import type { WidgetModel } from '../../../src/widget/widgetModel';
-import { startPairedClients } from '../../support/emulatorClient';
-import type { EmulatorDevice } from '../../support/emulatorDevice';
+import { startPairedClients } from '../../support/emulator/emulatorClient';
+import type { EmulatorDevice } from '../../support/emulator/emulatorDevice';
 
 const WIDGET_ID = 1;
 

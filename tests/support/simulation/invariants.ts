@@ -6,7 +6,7 @@ import { evictHistory } from '../../../src/store/cacheTransitions';
 import { selectDoneEntries } from '../../../src/store/doneSelectors';
 import type { ListState } from '../../../src/store/listState';
 import { selectIsOffline } from '../../../src/store/syncSelectors';
-import { MEMBER_ID, PARTNER_ID } from '../factories';
+import { MEMBER_ID, PARTNER_ID } from '../fixtures/factories';
 import type { SimulationResult } from './runSchedule';
 
 /** Returns what the screens derive from. A commit's response has no `syncedAt`, so it is omitted. */

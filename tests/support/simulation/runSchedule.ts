@@ -2,8 +2,8 @@ import { DAY_MS, MINUTE_MS } from '../../../src/domain/dates/time';
 import type { Operation } from '../../../src/domain/tasks/operation';
 import type { AppliedOperation } from '../../../src/store/taskCommands';
 import { createClient } from '../../../src/sync/client';
-import { NOW_MS } from '../factories';
-import { advanceClock, launchPair, type SyncDevice } from '../syncDevice';
+import { advanceClock, launchPair, type SyncDevice } from '../devices/syncDevice';
+import { NOW_MS } from '../fixtures/factories';
 import type { SimulationSchedule, Step } from './steps';
 import { runTaskAction } from './userActions';
 

@@ -3,13 +3,13 @@ import fc from 'fast-check';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/domain/dates/time';
 import { assigneeRoleSchema } from '../../../src/domain/members/assignee';
 import { COMMIT_TIMEOUT_MS } from '../../../src/sync/engine/queueWorker';
-import type { ListenerName, RequestFault } from '../fakeNetwork';
+import type { ListenerName, RequestFault } from '../fakes/fakeNetwork';
 import {
   createAfterDoneRule,
   createCalendarRule,
   createMonthDayRule,
   createWeekdayRule,
-} from '../repeatRules';
+} from '../fixtures/repeatRules';
 
 type ValueOf<Source> = Source extends fc.Arbitrary<infer Value> ? Value : never;
 

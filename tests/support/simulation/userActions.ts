@@ -1,7 +1,7 @@
 import { getPostponeOptions } from '../../../src/domain/tasks/postponement';
 import { isRecurring, type Task } from '../../../src/domain/tasks/task';
 import type { AppliedOperation } from '../../../src/store/taskCommands';
-import type { SyncDevice } from '../syncDevice';
+import type { SyncDevice } from '../devices/syncDevice';
 import type { UserAction } from './steps';
 
 type TaskAction = Extract<UserAction, { taskIndex: number }>;

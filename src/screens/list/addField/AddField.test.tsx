@@ -7,8 +7,8 @@ import {
   queryRow,
   submitDraft,
   typeDraft,
-} from '../../../../tests/support/listScreen';
-import { getTask, pressByRole, renderApp } from '../../../../tests/support/renderApp';
+} from '../../../../tests/support/screens/listScreen';
+import { getTask, pressByRole, renderApp } from '../../../../tests/support/screens/renderApp';
 
 describe('one task', () => {
   test('is added to Either', async () => {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { LIST_ID, PARTNER_ID } from '../../../../tests/support/factories';
-import { advanceTime, renderApp } from '../../../../tests/support/renderApp';
+import { LIST_ID, PARTNER_ID } from '../../../../tests/support/fixtures/factories';
+import { advanceTime, renderApp } from '../../../../tests/support/screens/renderApp';
 import { DAY_MS, SECOND_MS } from '../../../domain/dates/time';
 
 async function renderWithNewPartner() {

@@ -3,8 +3,8 @@ import {
   pressCircle,
   runRowAction,
   typeDraft,
-} from '../../../../tests/support/listScreen';
-import { getTask, renderApp } from '../../../../tests/support/renderApp';
+} from '../../../../tests/support/screens/listScreen';
+import { getTask, renderApp } from '../../../../tests/support/screens/renderApp';
 import { describeTask } from '../../shared/describeTask';
 
 // A row's card calls `describeTask` once per render.

@@ -1,14 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { MEMBER_ID, PARTNER_ID } from '../../../../tests/support/factories';
+import { MEMBER_ID, PARTNER_ID } from '../../../../tests/support/fixtures/factories';
 import {
   addOneTaskPerSection,
   getActionLabels,
   queryRow,
   runRowAction,
   swipeRow,
-} from '../../../../tests/support/listScreen';
-import { advanceTime, getTask, pressByRole, renderApp } from '../../../../tests/support/renderApp';
+} from '../../../../tests/support/screens/listScreen';
+import {
+  advanceTime,
+  getTask,
+  pressByRole,
+  renderApp,
+} from '../../../../tests/support/screens/renderApp';
 import { DAY_MS, MINUTE_MS } from '../../../domain/dates/time';
 
 const SPEC_ACTIONS = [

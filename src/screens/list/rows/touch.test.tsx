@@ -1,13 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { MEMBER_ID, PARTNER_ID } from '../../../../tests/support/factories';
+import { MEMBER_ID, PARTNER_ID } from '../../../../tests/support/fixtures/factories';
 import {
   addOneTaskPerSection,
   pressCircle,
   queryRow,
   swipeRow,
-} from '../../../../tests/support/listScreen';
-import { advanceTime, getTask, pressByRole, renderApp } from '../../../../tests/support/renderApp';
+} from '../../../../tests/support/screens/listScreen';
+import {
+  advanceTime,
+  getTask,
+  pressByRole,
+  renderApp,
+} from '../../../../tests/support/screens/renderApp';
 
 const RIGHT_PX = 120;
 const LEFT_PX = -200;
