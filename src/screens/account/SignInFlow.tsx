@@ -38,9 +38,11 @@ export function SignInFlow({
   const isBusy = flow.action.runningName !== null;
 
   usePreventRemove(step !== 'method', ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type))
+    if (BACK_ACTION_TYPES.includes(action.type)) {
       flow.showStep(step === 'code' ? 'address' : 'method');
-    else navigation.dispatch(action);
+    } else {
+      navigation.dispatch(action);
+    }
   });
 
   const variant = hasLostCredentials ? 'lostCredentials' : intent;
