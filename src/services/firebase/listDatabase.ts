@@ -4,9 +4,7 @@ import {
   enableNetwork,
   getDocsFromServer,
   onSnapshot,
-  query,
   runTransaction,
-  where,
   type DocumentSnapshot,
   type Firestore,
   type Query,
@@ -19,7 +17,13 @@ import type { CrashReporter, Unsubscribe } from '../platform';
 import type { ListDatabase, LoadedList, MemberObserver, Observer, Scope } from '../server';
 import { commitOperation } from './commitOperation';
 import { runRequest, toServerError } from './errors';
-import { queryMembers, queryOpenTasks, queryRecentEvents, queryRecentTasks } from './listQueries';
+import {
+  queryMembers,
+  queryOpenTasks,
+  queryRecentClosedTasks,
+  queryRecentEvents,
+  queryRecentTasks,
+} from './listQueries';
 
 /** Without metadata changes, a listener stays silent when the server confirms its cached result. */
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
@@ -45,10 +49,9 @@ export function createListDatabase(
   }
 
   async function readList(scope: Scope, sinceMs: number): Promise<LoadedList> {
-    const isClosed = where('status', 'in', ['done', 'deleted']);
     const [openTasks, closedTasks, events, members] = await Promise.all([
       getDocsFromServer(queryOpenTasks(firestore, scope.listId)),
-      getDocsFromServer(query(queryRecentTasks(firestore, scope.listId, sinceMs), isClosed)),
+      getDocsFromServer(queryRecentClosedTasks(firestore, scope.listId, sinceMs)),
       getDocsFromServer(queryRecentEvents(firestore, scope.listId, sinceMs)),
       getDocsFromServer(queryMembers(firestore, scope.listId)),
     ]);

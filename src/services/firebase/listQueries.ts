@@ -24,6 +24,15 @@ export function queryRecentTasks(firestore: Firestore, listId: string, sinceMs: 
   );
 }
 
+export function queryRecentClosedTasks(
+  firestore: Firestore,
+  listId: string,
+  sinceMs: number,
+): Query {
+  const isClosed = where('status', 'in', ['done', 'deleted']);
+  return query(queryRecentTasks(firestore, listId, sinceMs), isClosed);
+}
+
 export function queryRecentEvents(firestore: Firestore, listId: string, sinceMs: number): Query {
   return query(
     collection(firestore, 'lists', listId, 'events'),
