@@ -14,6 +14,7 @@ interface SwipeContainerProps {
   rowActions: RowAction[];
   /** True for the one row that is being dragged or is open. */
   isActive: boolean;
+  onTouchDown: () => void;
   onSwipeStart: () => void;
   onSwipeEnd: (isOpen: boolean) => void;
   children: ReactNode;
@@ -21,7 +22,16 @@ interface SwipeContainerProps {
 
 /** Runs `rowActions` by swiping: right completes, and left reveals a tile for each other action. */
 export function SwipeContainer(props: SwipeContainerProps): ReactElement {
-  const { taskId, assignee, rowActions, isActive, onSwipeStart, onSwipeEnd, children } = props;
+  const {
+    taskId,
+    assignee,
+    rowActions,
+    isActive,
+    onTouchDown,
+    onSwipeStart,
+    onSwipeEnd,
+    children,
+  } = props;
   // Most rows are never swiped, so the tiles mount on first use.
   const [hasTiles, setHasTiles] = useState(false);
   const tiles = getTiles(rowActions);
@@ -46,6 +56,7 @@ export function SwipeContainer(props: SwipeContainerProps): ReactElement {
     isActive,
     isEnabled: rowActions.length > 0,
     tilesWidth: getTilesWidth(tiles),
+    onTouchDown,
     onStart: startSwipe,
     onEnd: endSwipe,
   });

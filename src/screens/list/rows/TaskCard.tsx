@@ -27,7 +27,6 @@ interface TaskCardProps {
   highlightColor: HighlightColor | undefined;
   screenReaderActions: RowAction[];
   onComplete: () => void;
-  onPressIn: () => void;
   onPress: () => void;
   ref: Ref<View>;
 }

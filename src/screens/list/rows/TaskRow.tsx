@@ -80,6 +80,7 @@ export const TaskRow = memo(function TaskRow({
         assignee={assignee}
         rowActions={rowActions}
         isActive={isSwiped}
+        onTouchDown={() => (hasDraggedRef.current = false)}
         onSwipeStart={startSwipe}
         onSwipeEnd={(isOpen) => callbacks.endSwipe(isOpen ? taskId : null)}
       >
@@ -90,7 +91,6 @@ export const TaskRow = memo(function TaskRow({
           highlightColor={highlightColor}
           screenReaderActions={rowActions.map(addFocusTracking)}
           onComplete={() => isActionable && actions.completeTask(task)}
-          onPressIn={() => (hasDraggedRef.current = false)}
           onPress={pressRow}
         />
       </SwipeContainer>

@@ -22,6 +22,7 @@ interface SwipeOptions {
   isActive: boolean;
   isEnabled: boolean;
   tilesWidth: number;
+  onTouchDown: () => void;
   onStart: () => void;
   onEnd: (outcome: SwipeOutcome) => void;
 }
@@ -40,7 +41,7 @@ export function useSwipe(options: SwipeOptions): {
   gesture: PanGesture;
   offset: SharedValue<number>;
 } {
-  const { taskId, isActive, isEnabled, tilesWidth, onStart, onEnd } = options;
+  const { taskId, isActive, isEnabled, tilesWidth, onTouchDown, onStart, onEnd } = options;
   const { haptics } = useServices();
   const offset = useSharedValue(0);
   const startOffset = useSharedValue(0);
@@ -61,6 +62,7 @@ export function useSwipe(options: SwipeOptions): {
     .enabled(isEnabled)
     .activeOffsetX([-ACTIVATION_DISTANCE_PX, ACTIVATION_DISTANCE_PX])
     .failOffsetY([-ACTIVATION_DISTANCE_PX, ACTIVATION_DISTANCE_PX])
+    .onBegin(() => scheduleOnRN(onTouchDown))
     .onStart(() => {
       startOffset.set(offset.get());
       scheduleOnRN(onStart);
