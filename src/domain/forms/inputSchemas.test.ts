@@ -38,6 +38,10 @@ describe.each([
   { name: 'a title', schema: titleInputSchema, message: 'Give the task a title.' },
   { name: 'a name', schema: displayNameInputSchema, message: 'Enter your name.' },
 ])('$name', ({ schema, message }) => {
+  test('cannot consist of invisible characters', () => {
+    expect(schema.safeParse('\u200B\u2060').error?.issues[0].message).toBe(message);
+  });
+
   test('has each run of whitespace replaced by one space', () => {
     expect(schema.parse(' Zoë\u00a0\t Ann\r\nLee ')).toBe('Zoë Ann Lee');
   });

@@ -1,10 +1,6 @@
-const LINE_BREAK_PATTERN = /[\n\v\f\r\u0085\u2028\u2029]+/;
+import { collapseWhitespace, trimPadding } from '../text/whitespace';
 
-/**
- * Matches a character other than whitespace (which includes the BOM), NUL, a zero-width character
- * or a bidirectional control. Only the ends are trimmed, because emoji need their inner joiners.
- */
-const VISIBLE_CHARACTER_PATTERN = /[^\s\0\u200B-\u200F\u202A-\u202E\u2060-\u2069]/;
+const LINE_BREAK_PATTERN = /[\n\v\f\r\u0085\u2028\u2029]+/;
 
 /** WhatsApp inserts word joiners between a list marker and its space. */
 const WORD_JOINER_PATTERN = /\u2060/g;
@@ -45,14 +41,6 @@ const MARKER_STEPS = [BULLET_PATTERNS, NUMBERING_PATTERNS, BULLET_PATTERNS, CHEC
 /** A single line is no numbered list, so "5: pick up the keys" keeps its number. */
 const SINGLE_LINE_MARKER_STEPS = [BULLET_PATTERNS, CHECKBOX_PATTERNS];
 
-function trimPadding(text: string): string {
-  const startIndex = text.search(VISIBLE_CHARACTER_PATTERN);
-  if (startIndex === -1) return '';
-  let endIndex = text.length;
-  while (!VISIBLE_CHARACTER_PATTERN.test(text.charAt(endIndex - 1))) endIndex -= 1;
-  return text.slice(startIndex, endIndex);
-}
-
 function removeMarker(line: string, patterns: RegExp[]): string {
   const matchingPattern = patterns.find((pattern) => pattern.test(line));
   return matchingPattern ? trimPadding(line.replace(matchingPattern, '')) : line;
@@ -70,6 +58,6 @@ export function parsePastedList(text: string): string[] {
     .filter((line) => line !== '');
   const markerSteps = lines.length > 1 ? MARKER_STEPS : SINGLE_LINE_MARKER_STEPS;
   return lines
-    .map((line) => markerSteps.reduce(removeMarker, line).replace(/\s+/g, ' '))
+    .map((line) => collapseWhitespace(markerSteps.reduce(removeMarker, line)))
     .filter((entry) => entry !== '' && !DIVIDER_PATTERN.test(entry));
 }
