@@ -25,8 +25,8 @@ export function createNotificationFunctions(
     timeoutSeconds: TIMEOUT_SECONDS,
   };
   return {
-    notifyPartner: onDocumentCreated(options, ({ data: snapshot }) =>
-      deliverEvent(context, eventDocumentSchema.parse(snapshot?.data())),
-    ),
+    notifyPartner: onDocumentCreated(options, async ({ data: snapshot }) => {
+      if (snapshot?.exists) await deliverEvent(context, eventDocumentSchema.parse(snapshot.data()));
+    }),
   };
 }

@@ -8,6 +8,7 @@ import * as logger from 'firebase-functions/logger';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
 import { DAY_MS } from '../../../src/domain/dates/time';
+import { deleteEmptyList } from '../membership/memberRemoval';
 import type { DatabaseDependencies } from '../transactionContext';
 
 export const DELETED_TASK_RETENTION_DAYS = 30;
@@ -34,10 +35,6 @@ export async function deleteIfUnchanged({ ref, updateTime }: QueryDocumentSnapsh
     const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : null;
     if (code !== GrpcStatus.FAILED_PRECONDITION) throw error;
   }
-}
-
-function deleteWithSubcollections({ ref }: QueryDocumentSnapshot): Promise<void> {
-  return ref.firestore.recursiveDelete(ref);
 }
 
 async function deleteInPages(
@@ -76,7 +73,7 @@ export async function purgeExpiredData(
   ];
   await Promise.all(queries.map((query) => deleteInPages(query, deleteIfUnchanged, limits)));
   // A list has a `purgeAt` only if deleting it failed after its last member left.
-  await deleteInPages(queryExpired('lists'), deleteWithSubcollections, limits);
+  await deleteInPages(queryExpired('lists'), ({ id }) => deleteEmptyList(firestore, id), limits);
 }
 
 export function createPurgeFunction(dependencies: DatabaseDependencies): ScheduleFunction {
