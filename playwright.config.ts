@@ -37,6 +37,8 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
+  // Under load, the Firestore emulator can cancel a request because another client has closed.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   webServer: runningPreviewUrl ? [] : webServers,
   use: {
