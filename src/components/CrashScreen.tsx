@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { ThemeVariables } from '../theme/ThemeVariables';
+import { DEFAULT_PREFERENCES } from '../domain/preferences';
+import { ThemeProvider } from '../theme/ThemeProvider';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { IconTile } from './IconTile';
@@ -13,7 +14,7 @@ interface CrashScreenProps {
 /** Needs no provider above it, because a provider may be what threw. */
 export function CrashScreen({ onRestart }: CrashScreenProps): ReactElement {
   return (
-    <ThemeVariables>
+    <ThemeProvider {...DEFAULT_PREFERENCES}>
       <ScrollView
         className="bg-background"
         contentContainerClassName="grow justify-center px-gutter py-20"
@@ -26,6 +27,6 @@ export function CrashScreen({ onRestart }: CrashScreenProps): ReactElement {
           <Button label="Restart" icon="refresh" onPress={onRestart} className="mt-6 min-w-48" />
         </EmptyState>
       </ScrollView>
-    </ThemeVariables>
+    </ThemeProvider>
   );
 }

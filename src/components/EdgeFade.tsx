@@ -6,19 +6,12 @@ import { useTheme } from '../theme/useTheme';
 
 const GRADIENT_HEIGHT_PX = 28;
 
-interface EdgeFadeProps {
-  /** The height in px of the opaque part, from the parent's bottom. Defaults to the whole parent. */
-  height?: number;
-}
-
-/** A backdrop for floating parts: the background color, with a fade to transparent above it. */
-export function EdgeFade({ height }: EdgeFadeProps): ReactElement {
+/** Fills its parent with the background color, and fades to transparent above it. */
+export function EdgeFade(): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
-  const extent =
-    height === undefined ? { top: -GRADIENT_HEIGHT_PX } : { height: height + GRADIENT_HEIGHT_PX };
   return (
-    <View aria-hidden style={[styles.container, extent]}>
+    <View aria-hidden style={styles.container}>
       <Svg width="100%" height={GRADIENT_HEIGHT_PX}>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
@@ -34,5 +27,12 @@ export function EdgeFade({ height }: EdgeFadeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  container: {
+    position: 'absolute',
+    top: -GRADIENT_HEIGHT_PX,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'none',
+  },
 });

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 const PULSE_DURATION_MS = 800;
-const MIN_OPACITY = 0.45;
+const MIN_OPACITY = 0.6;
 const INFINITE_REPEAT_COUNT = -1;
 
 interface SkeletonProps {
@@ -28,7 +28,7 @@ export function Skeleton({ className }: SkeletonProps): ReactElement {
   return (
     <View aria-hidden className={`overflow-hidden ${className}`}>
       <Animated.View style={[StyleSheet.absoluteFill, pulseStyle]}>
-        <View className="flex-1 bg-surfaceVariant" />
+        <View className="flex-1 bg-divider" />
       </Animated.View>
     </View>
   );

@@ -53,7 +53,11 @@ export function createFeedbackStore(): FeedbackStore {
         const isPersistent = isScreenReaderEnabled && content.kind !== 'message';
         const durationMs = isPersistent ? null : snackbarDurationMs;
         const otherEntries = snackbars.filter((entry) => entry.kind !== content.kind);
-        setState({ snackbars: [{ ...content, id: ++lastId, durationMs }, ...otherEntries] });
+        const entries = [{ ...content, id: ++lastId, durationMs }, ...otherEntries];
+        // A message stays on top, so that an Undo does not move when the message comes or goes.
+        const messages = entries.filter((entry) => entry.kind === 'message');
+        const undoOffers = entries.filter((entry) => entry.kind !== 'message');
+        setState({ snackbars: [...messages, ...undoOffers] });
       },
       dismissSnackbar(id) {
         setState({ snackbars: getState().snackbars.filter((entry) => entry.id !== id) });

@@ -19,7 +19,7 @@ export const SCREENSHOT_DEVICE = {
 
 export const LONGEST_NAMES = {
   displayName: 'Maximiliana Wolfeschlegelsteinhausen'.slice(0, MAX_DISPLAY_NAME_LENGTH),
-  partnerName: 'Bartholomew Featherstonehaugh-Moore'.slice(0, MAX_DISPLAY_NAME_LENGTH),
+  partnerName: 'Bartholomeus Featherstonehaugh'.slice(0, MAX_DISPLAY_NAME_LENGTH),
 };
 export const LONGEST_TITLE = 'Ask the letting agent about the damp patch behind the wardrobe, '
   .repeat(4)

@@ -132,7 +132,7 @@ test('already paired', async ({ openDevice }) => {
   const page = await openDevice({ preferences });
   await seedList(page);
   await openTab(page, 'Settings');
-  await page.getByRole('button', { name: /^Invite,/ }).click();
+  await page.getByRole('button', { name: /^Partner,/ }).click();
   await captureText(page, 'You already share a list', 'paired');
 
   await getButton(page, 'Leave list').click();

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { connectAdmin } from '../../dev/adminConnection';
 import { addSampleTasks } from '../../dev/sampleData/sampleList';
 import { writeMember } from '../../dev/sampleData/serverRecords';
+import { deleteMember } from '../../functions/src/membership/memberRemoval';
 import { THEMES } from '../../src/theme/palettes';
 import {
   addTask,
@@ -66,6 +67,7 @@ test('empty states of a paired list', async ({ openDevice }) => {
   await page.getByRole('textbox').fill('Mow the lawn');
   await page.getByRole('radio', { name: 'Sam' }).click();
   await addTask(page, 'Mow the lawn');
+  await expect(page.getByText('to Theirs')).toBeHidden();
   await captureAfterHighlights(page, 'Nothing for you.', 'list-filter-no-match');
 });
 
@@ -112,7 +114,7 @@ test('a row that cannot sync', async ({ openDevice }) => {
 
 test('the partner left', async ({ openDevice }) => {
   const { page, partnerId } = await openSampleList(openDevice);
-  await connectAdmin().firestore.doc(`members/${partnerId}`).delete();
+  await deleteMember({ firestore: connectAdmin().firestore, getNowMs: Date.now }, partnerId!);
   await captureAfterHighlights(page, 'Sam left the list', 'list-partner-left');
 });
 

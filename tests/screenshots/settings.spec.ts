@@ -81,6 +81,6 @@ test('Settings, in each theme', async ({ openDevice }) => {
 test('Settings, with the longest names', async ({ openDevice }) => {
   const page = await openSettings(openDevice, LONGEST_NAMES);
 
-  await expect(page.getByText(/^Sharing with Bartholomew/)).toBeVisible();
+  await expect(page.getByText(/^Sharing with Bartholomeus/)).toBeVisible();
   await captureOtherWidths(page, 'settings-longest');
 });

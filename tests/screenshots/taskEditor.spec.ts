@@ -64,7 +64,7 @@ test('coming-up tasks', async ({ openDevice }) => {
   await openEditor(page, 'Wash the towels');
   await captureWithText(page, 'editor-after-done', 'Done early');
   await getButton(page, 'Unit, days').click();
-  await captureWithText(page, 'editor-unit', 'Count in');
+  await captureWithText(page, 'editor-unit', 'Days, weeks or months');
   await closeSheet(page);
   await getButton(page, 'Close').click();
 

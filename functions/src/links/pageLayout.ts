@@ -26,7 +26,7 @@ body { display: grid; min-height: 100dvh; padding: 40px 20px; background: var(--
   color: var(--textPrimary); font: 17px/24px Outfit, system-ui, sans-serif; }
 main { display: grid; gap: 16px; width: 100%; max-width: 440px; margin: auto; overflow-wrap: anywhere; }
 header, footer { display: grid; gap: 6px; justify-items: center; text-align: center; }
-header { margin-bottom: 8px; }
+header { margin-bottom: 8px; text-wrap: balance; }
 h1 { margin-top: 14px; font-size: 32px; line-height: 38px; letter-spacing: -0.6px; }
 h2 { font-size: 19px; }
 p, li { color: var(--textSecondary); }

@@ -171,7 +171,7 @@ test('tells a paired member the way out when the partner lost their account', as
   await renderMembershipApp({ partnerName: 'Sam' });
   await pressTab('Settings');
 
-  await pressByRole('button', /^Invite,/);
+  await pressByRole('button', /^Partner,/);
 
   expect(screen.getByText(/leave with a copy of the tasks, then invite/)).toBeOnTheScreen();
 });

@@ -24,6 +24,7 @@ export function JoinCard({ shouldFocusCode, onJoined }: JoinCardProps): ReactEle
   const [inputError, setInputError] = useState<string | null>(null);
   const isSubmitting = flow.runningStep === 'submitCode';
   const error = inputError ?? flow.codeError;
+  const isCodeRefused = error !== null && !flow.isUnreachable;
   const validation = inviteCodeInputSchema.safeParse(code);
 
   function changeCode(text: string): void {
@@ -47,7 +48,7 @@ export function JoinCard({ shouldFocusCode, onJoined }: JoinCardProps): ReactEle
         value={code}
         onChangeText={changeCode}
         onSubmitEditing={submitCode}
-        hasError={error !== null}
+        hasError={isCodeRefused}
         autoFocus={shouldFocusCode}
         autoComplete="off"
         keyboardType={KEYBOARD_TYPE}
@@ -62,7 +63,7 @@ export function JoinCard({ shouldFocusCode, onJoined }: JoinCardProps): ReactEle
       )}
       <Button
         label="Join list"
-        variant={validation.success && error === null ? 'primary' : 'tonal'}
+        variant={validation.success && !isCodeRefused ? 'primary' : 'tonal'}
         isLoading={isSubmitting}
         onPress={submitCode}
         className="mt-3.5"

@@ -12,6 +12,8 @@ export interface JoinFlow {
   runningStep: JoinStep | null;
   codeError: string | null;
   mergeError: string | null;
+  /** True if the last attempt failed for lack of a connection, which says nothing of the code. */
+  isUnreachable: boolean;
   mergePrompt: MergePrompt | null;
   submitCode: (code: string) => void;
   chooseStrategy: (mergeStrategy: MergeStrategy) => void;
@@ -58,6 +60,7 @@ export function useJoin(onJoined: () => void): JoinFlow {
     runningStep: runningName,
     codeError: mergePrompt ? null : error,
     mergeError: mergePrompt ? error : null,
+    isUnreachable: failure?.code === 'unreachable',
     mergePrompt,
     submitCode,
     chooseStrategy,

@@ -10,6 +10,7 @@ import { useListState } from '../../hooks/useApp';
 import { selectDoneEntries } from '../../store/doneSelectors';
 import type { ListState } from '../../store/listState';
 import { selectOpenTasks, selectTaskSections } from '../../store/taskSelectors';
+import { SPACING } from '../../theme/scales';
 import { LoadingList } from '../shared/LoadingList';
 
 const CONTENT = {
@@ -51,7 +52,10 @@ export function EmptyList({ isFiltered, onClearFilter, ref }: EmptyListProps): R
   const { title, message } = CONTENT[reason];
   const markWidth = freeHeight < MIN_FREE_HEIGHT_PX ? COMPACT_MARK_WIDTH_PX : undefined;
   return (
-    <View className="items-center" style={{ paddingTop: freeHeight / 2, gap: freeHeight / 4 }}>
+    <View
+      className="items-center"
+      style={{ paddingTop: Math.max(freeHeight / 2, SPACING.rowGap), gap: freeHeight / 4 }}
+    >
       <View ref={ref} accessible aria-label={`${title} ${message}`} className="self-stretch pb-2">
         <EmptyState
           illustration={<BrandMark width={markWidth} />}

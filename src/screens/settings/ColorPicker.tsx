@@ -37,12 +37,10 @@ export function ColorPicker({
   const { colorScheme, colors } = useTheme();
   const { width } = useWindowDimensions();
   const columnCount = getColumnCount(MEMBER_COLORS.length, SIZES.touchTarget, width);
-  // Where six touch targets do not fit in one row, the swatches widen to fill two.
-  const widthClass = columnCount < MEMBER_COLORS.length ? 'mx-1 self-stretch' : 'w-touchTarget';
   return (
     <View className="gap-1.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text className="max-w-full">{label}</Text>
+      <View className="flex-row items-center gap-x-3">
+        <Text className="flex-1">{label}</Text>
         <Text aria-hidden variant="secondary" color="textSecondary">
           {MEMBER_COLORS[colorIndex]?.name}
         </Text>
@@ -63,7 +61,7 @@ export function ColorPicker({
               className="items-center"
             >
               <View
-                className={`h-touchTarget rounded-full border-2 p-0.5 ${widthClass}`}
+                className="size-touchTarget rounded-full border-2 p-0.5"
                 style={{ borderColor: isSelected ? color : colors.surface }}
               >
                 <View

@@ -7,7 +7,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SIGN_IN_METHOD_LABELS } from '../../domain/account/account';
 import { useFeedback, useListState, useServices } from '../../hooks/useApp';
-import { useHasPartner } from '../../hooks/useMembers';
+import { usePartnerName } from '../../hooks/useMembers';
 import { LeaveListSheet } from '../shared/LeaveListSheet';
 import { useTaskExport } from './useTaskExport';
 
@@ -15,7 +15,8 @@ export function ListAndAccountSettings(): ReactElement {
   const navigation = useNavigation();
   const { config, sharing } = useServices();
   const feedback = useFeedback();
-  const hasPartner = useHasPartner();
+  const partnerName = usePartnerName();
+  const hasPartner = partnerName !== null;
   const signInMethod = useListState((state) => state.session.account?.method);
   const { isExporting, exportTasks } = useTaskExport();
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
@@ -37,8 +38,8 @@ export function ListAndAccountSettings(): ReactElement {
         />
         <LinkRow
           icon={hasPartner ? 'people-outline' : 'person-add-alt'}
-          label="Invite"
-          value={hasPartner ? 'Paired' : 'Share or join'}
+          label={hasPartner ? 'Partner' : 'Invite'}
+          value={partnerName ?? 'Share or join'}
           onPress={() => navigation.navigate('Invite')}
         />
         <LinkRow

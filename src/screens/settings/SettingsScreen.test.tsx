@@ -63,10 +63,13 @@ describe('the account', () => {
 });
 
 describe('membership', () => {
-  test.each(['Sam', null])('opens Invite with partner %s', async (partnerName) => {
+  test.each([
+    ['Partner, Sam', 'Sam'],
+    ['Invite, Share or join', null],
+  ])('opens Invite from "%s"', async (rowName, partnerName) => {
     await renderTab('Settings', { partnerName });
 
-    await pressByRole('button', /^Invite,/);
+    await pressByRole('button', rowName);
 
     expect(screen.UNSAFE_queryByType(InviteScreen)).not.toBeNull();
   });

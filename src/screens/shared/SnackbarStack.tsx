@@ -34,7 +34,7 @@ interface SnackbarStackProps {
   kind?: SnackbarEntry['kind'];
 }
 
-/** The current snackbars, newest on top. Only the focused screen draws them. */
+/** The current snackbars. Only the focused screen draws them. */
 export function SnackbarStack({ kind }: SnackbarStackProps): ReactElement | null {
   const entries = useFeedbackState((state) => state.snackbars);
   const snackbars = entries.filter((entry) => kind === undefined || entry.kind === kind);

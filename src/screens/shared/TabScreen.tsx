@@ -29,12 +29,12 @@ interface TabScreenProps {
 function DefaultOverlay(): ReactElement {
   const tabBarInset = useTabBarInset();
   return (
-    <>
-      <EdgeFade height={tabBarInset} />
-      <View className="absolute inset-x-gutter" style={{ bottom: tabBarInset }}>
+    <View className="absolute inset-x-0 bottom-0" style={{ paddingBottom: tabBarInset }}>
+      <EdgeFade />
+      <View className="px-gutter">
         <SnackbarStack />
       </View>
-    </>
+    </View>
   );
 }
 
@@ -64,7 +64,7 @@ export function TabScreen({
       <View className="flex-1">
         {children(scrollProps)}
         <Animated.View aria-hidden style={[styles.bar, barStyle]}>
-          <View className="min-h-chip items-center justify-center bg-background">
+          <View className="min-h-chip items-center justify-center border-b border-divider bg-background">
             <Text variant="barTitle" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
               {title}
             </Text>

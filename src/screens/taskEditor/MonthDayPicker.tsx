@@ -27,7 +27,7 @@ export function MonthDayPicker({ monthDay, onChange }: MonthDayPickerProps): Rea
   return (
     <View className="min-h-touchTarget flex-row items-center">
       <View className="flex-1 pr-3">
-        <Text aria-hidden>On the</Text>
+        <Text aria-hidden>Day of the month</Text>
         {monthDay > SHORTEST_MONTH_DAY_COUNT && (
           <Text variant="caption" color="textSecondary">
             Or the last day of a shorter month

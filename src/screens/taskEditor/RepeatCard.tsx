@@ -54,6 +54,7 @@ export function RepeatCard({
   onChange,
 }: RepeatCardProps): ReactElement {
   const { repeat } = form;
+  const isIntervalValid = parseInterval(repeat.intervalText) !== null;
 
   function changeRepeat(values: Partial<RepeatForm>): void {
     onChange(getRepeatEdits(form, { ...repeat, ...values }));
@@ -69,7 +70,7 @@ export function RepeatCard({
       />
       {repeat.mode !== 'none' && (
         <View className="gap-1.5 pt-3">
-          <View className="flex-row flex-wrap items-center justify-between gap-1 pb-0.5">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-1 gap-y-2 pb-0.5">
             <Text>{repeat.mode === 'calendar' ? 'Every' : 'After'}</Text>
             <View className="max-w-full flex-row flex-wrap items-center gap-1.5">
               <IntervalStepper
@@ -83,6 +84,7 @@ export function RepeatCard({
               />
             </View>
           </View>
+          <InlineError message={isIntervalValid ? null : error} />
           {hasWeekdays(repeat) && (
             <WeekdayPicker
               weekdays={repeat.weekdays}
@@ -95,7 +97,7 @@ export function RepeatCard({
               onChange={(monthDay) => changeRepeat({ monthDay })}
             />
           )}
-          <InlineError message={error} className="pt-1" />
+          <InlineError message={isIntervalValid ? error : null} className="pt-1" />
           {hasPartner && (
             <ToggleRow
               label="Take turns"

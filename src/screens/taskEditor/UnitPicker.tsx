@@ -31,7 +31,7 @@ export function UnitPicker({ unit, isPlural, onChange }: UnitPickerProps): React
   return (
     <View>
       <SelectButton label="Unit" value={isPlural ? `${unit}s` : unit} onPress={openSheet} />
-      <PickerSheet title="Count in" isVisible={isVisible} onClose={closeSheet}>
+      <PickerSheet title="Days, weeks or months" isVisible={isVisible} onClose={closeSheet}>
         <View role="radiogroup" collapsable={false} className="gap-rowGap">
           {UNIT_OPTIONS.map(({ value, ...option }) => (
             <OptionRow

@@ -22,7 +22,7 @@ function FilterPreview({ rows, emptyReason }: WidgetContent): ReactElement {
   const sampleRows = rows.filter((row, index) => row.assignee !== rows[index - 1]?.assignee);
   const hiddenCount = rows.length - sampleRows.length;
   return (
-    <View className="mt-3 gap-1.5 rounded-field bg-background px-3 py-2.5">
+    <View className="mt-3 gap-1.5 rounded-field bg-surfaceVariant px-3 py-2.5">
       {sampleRows.map(({ taskId, title, assignee }) => (
         <View key={taskId} className="flex-row items-center gap-2">
           <View className="size-4 rounded-full border-[1.5px] border-outline" />

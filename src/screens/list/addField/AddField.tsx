@@ -82,7 +82,8 @@ export function AddField({ onType, onAdd, ref }: AddFieldProps): ReactElement {
             multiline
             submitBehavior="submit"
             enterKeyHint="done"
-            className="max-h-32 min-h-chip px-3 py-[11px]"
+            hitSlop={8}
+            className="my-1.5 max-h-[115px] min-h-8 px-3 py-[5px]"
           />
         </View>
         <IconButton

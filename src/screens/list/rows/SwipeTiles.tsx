@@ -78,7 +78,7 @@ interface ActionTilesProps {
   onSelect: (action: RowAction) => void;
 }
 
-/** The tiles that follow a row in as it is swiped left. A check marks the current assignee. */
+/** The tiles that follow a row in as it is swiped left. A ring marks the current assignee. */
 export function ActionTiles({
   tiles,
   assignee,
@@ -105,7 +105,10 @@ export function ActionTiles({
           className={`items-center justify-center rounded-button ${backgroundClass}`}
           style={styles.tile}
         >
-          <Icon name={action.name === assignee ? 'check-circle' : icon} color={color} />
+          {action.name === assignee && (
+            <View className="absolute inset-[3px] rounded-[15px] border-2 border-background" />
+          )}
+          <Icon name={icon} color={color} />
           <Text
             variant="label"
             weight="bold"
