@@ -35,7 +35,7 @@ export function LinkRow({
           {label}
         </Text>
         {value ? (
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={1} className="max-w-full">
             {value}
           </Text>
         ) : null}
