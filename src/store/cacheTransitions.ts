@@ -7,7 +7,7 @@ import type { Cursors, ListState } from './listState';
 import { replayQueue, replayTasks } from './replay';
 
 /** Keeps Done complete when this device's clock and the partner's are each up to a day ahead. */
-const CLOCK_SKEW_MARGIN_MS = 2 * DAY_MS;
+export const CLOCK_SKEW_MARGIN_MS = 2 * DAY_MS;
 export const HISTORY_MS = HISTORY_DAY_COUNT * DAY_MS + CLOCK_SKEW_MARGIN_MS;
 
 /** Returns `records` itself if there is nothing to add, so that selectors and storage skip it. */

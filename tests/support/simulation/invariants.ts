@@ -2,7 +2,7 @@ import { getCompletions } from '../../../src/domain/history/completionHistory';
 import { getNextDueDate } from '../../../src/domain/recurrence';
 import type { Operation } from '../../../src/domain/tasks/operation';
 import { getSchedule, isRecurring, taskSchema, type Task } from '../../../src/domain/tasks/task';
-import { evictHistory } from '../../../src/store/cacheTransitions';
+import { CLOCK_SKEW_MARGIN_MS, evictHistory } from '../../../src/store/cacheTransitions';
 import { selectDoneEntries } from '../../../src/store/doneSelectors';
 import type { ListState } from '../../../src/store/listState';
 import { selectIsOffline } from '../../../src/store/syncSelectors';
@@ -14,7 +14,9 @@ function getVisibleData(state: ListState) {
   const tasks = [...state.tasks.values()].map(
     (task) => [task.id, { ...task, syncedAt: 0 }] as const,
   );
-  const recentState = evictHistory({ ...state, confirmedTasks: new Map(tasks) }, Date.now());
+  // A device whose clock is ahead may have evicted the margin, which is older than Done's 30 days.
+  const evictionTimeMs = Date.now() + CLOCK_SKEW_MARGIN_MS;
+  const recentState = evictHistory({ ...state, confirmedTasks: new Map(tasks) }, evictionTimeMs);
   return {
     tasks: Object.fromEntries(recentState.tasks),
     doneEntries: selectDoneEntries(state).map((entry) => ({ ...entry, task: entry.task.id })),
