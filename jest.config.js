@@ -85,6 +85,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'integration',
+      setupFilesAfterEnv: ['<rootDir>/tests/support/jest/retryInCi.ts'],
       testMatch: ['<rootDir>/tests/integration/**/*.test.ts'],
     },
   ],
