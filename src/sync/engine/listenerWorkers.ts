@@ -86,23 +86,53 @@ function startListener<Value>(
   };
 }
 
+interface ConnectionMonitor {
+  recordDisconnect: () => void;
+  cancelTimers: () => void;
+}
+
+/**
+ * Marks a lasting disconnect as offline, and then reopens the connection with backoff. The SDK
+ * retries a stream that fails, but waits indefinitely on one that is open and silent.
+ */
+function createConnectionMonitor(context: SyncContext): ConnectionMonitor {
+  let graceTimer: TimeoutHandle | undefined;
+  const backoff = createBackoff(() => {
+    backoff.scheduleRetry();
+    context.services.database.reconnect().catch((error: unknown) => recordFailure(context, error));
+  });
+
+  function markOffline(): void {
+    setServerReachable(context, false);
+    backoff.scheduleRetry();
+  }
+
+  return {
+    recordDisconnect() {
+      clearTimeout(graceTimer);
+      graceTimer = setTimeout(markOffline, DISCONNECT_GRACE_MS);
+    },
+    cancelTimers() {
+      clearTimeout(graceTimer);
+      backoff.resetDelay();
+    },
+  };
+}
+
 /** Follows the member's own document, and through it the state of the connection. */
 export function startMemberListener(context: SyncContext, scope: Scope): SyncWorker {
   function subscribeToMember(observer: Observer<Member | null>): Unsubscribe {
-    let graceTimer: TimeoutHandle | undefined;
+    const monitor = createConnectionMonitor(context);
     const unsubscribe = context.services.database.subscribeToMember(scope.memberId, {
       ...observer,
       onValue(member) {
-        clearTimeout(graceTimer);
+        monitor.cancelTimers();
         observer.onValue(member);
       },
-      onDisconnect() {
-        clearTimeout(graceTimer);
-        graceTimer = setTimeout(() => setServerReachable(context, false), DISCONNECT_GRACE_MS);
-      },
+      onDisconnect: monitor.recordDisconnect,
     });
     return () => {
-      clearTimeout(graceTimer);
+      monitor.cancelTimers();
       unsubscribe();
     };
   }
